@@ -1,0 +1,3 @@
+import type { EndpointMap } from '../endpoint';
+
+export const galleryEndpoints = {} satisfies EndpointMap;

@@ -1,0 +1,3 @@
+import type { EndpointMap } from '../endpoint';
+
+export const networkingEndpoints = {} satisfies EndpointMap;

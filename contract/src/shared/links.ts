@@ -1,0 +1,39 @@
+/** Paths of the app's screens that notifications, shared links and other domains lead to. */
+export const links = {
+  events: '/',
+  myAgenda: '/my-agenda',
+  connections: '/connections',
+  console: '/console',
+  notifications: '/notifications',
+  profile: '/profile',
+  certificates: '/certificates',
+  chapterNews: '/news',
+  /** The attendee's scanner for credentials, rooms and booths. With `?code=` it acts on that code at once. */
+  scan: '/scan',
+  credential: (eventId: string) => `/credential?event=${eventId}` as const,
+  event: (id: string) => `/events/${id}` as const,
+  /** `next` is the path to return to after registering, in place of the credential. */
+  register: (eventId: string, next?: string) =>
+    `/events/${eventId}/register?${next ? `next=${encodeURIComponent(next)}` : ''}` as const,
+  agenda: (eventId: string) => `/events/${eventId}/agenda` as const,
+  speakers: (eventId: string) => `/events/${eventId}/speakers` as const,
+  news: (eventId: string) => `/events/${eventId}/news` as const,
+  resources: (eventId: string) => `/events/${eventId}/resources` as const,
+  sponsors: (eventId: string) => `/events/${eventId}/sponsors` as const,
+  becomeSponsor: (eventId: string) => `/events/${eventId}/become-a-sponsor` as const,
+  gallery: (eventId: string) => `/events/${eventId}/gallery` as const,
+  polls: (eventId: string) => `/events/${eventId}/polls` as const,
+  networking: (eventId: string) => `/events/${eventId}/networking` as const,
+  session: (id: string) => `/sessions/${id}` as const,
+  speaker: (id: string) => `/speakers/${id}` as const,
+  sponsor: (id: string) => `/sponsors/${id}` as const,
+  sponsorWorkspace: (id: string) => `/sponsors/${id}/leads` as const,
+  poll: (id: string) => `/polls/${id}` as const,
+  chat: (connectionId: string) => `/chat/${connectionId}` as const,
+  eventConsole: (eventId: string) => `/console/events/${eventId}` as const,
+};
+
+/** Whether a path from outside (a notification, a `next` parameter) stays inside the app. */
+export function isAppPath(path: string): boolean {
+  return /^\/(?!api\/)([\w-][\w/?=&%.-]*)?$/.test(path);
+}
