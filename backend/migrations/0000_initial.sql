@@ -1,0 +1,189 @@
+CREATE TABLE "auth_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_provider" text,
+	"auth_subject" text,
+	"email" text NOT NULL,
+	"held_email" text,
+	"name" text NOT NULL,
+	"phone" text,
+	"company" text,
+	"title" text,
+	"photo_url" text,
+	"socials" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"networking_visible" boolean DEFAULT false NOT NULL,
+	"role" text DEFAULT 'attendee' NOT NULL,
+	"profile_complete" boolean DEFAULT false NOT NULL,
+	"public_search" text NOT NULL,
+	"staff_search" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_held_email" UNIQUE("held_email")
+);
+--> statement-breakpoint
+CREATE TABLE "event_staff" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "event_staff_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid,
+	"status" text DEFAULT 'reserved' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chapter" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL,
+	"signing_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"venue" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"timezone" text NOT NULL,
+	"capacity" integer,
+	"places_taken" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"cover_url" text,
+	"certificate_min_sessions" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"name" text PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"type" text NOT NULL,
+	"download_name" text,
+	"size_bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"about_user_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid,
+	"chosen_type" text,
+	"status" text DEFAULT 'registered' NOT NULL,
+	"code_version" integer DEFAULT 0 NOT NULL,
+	"short_code" text NOT NULL,
+	"consent_text" text,
+	"consent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"checked_in_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "session_speakers" (
+	"session_id" uuid NOT NULL,
+	"speaker_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "session_speakers_session_id_speaker_id_pk" PRIMARY KEY("session_id","speaker_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"room" text NOT NULL,
+	"track" text,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"seats" integer,
+	"seats_taken" integer DEFAULT 0 NOT NULL,
+	"is_break" boolean DEFAULT false NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"sponsor_id" uuid,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"moved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "speakers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"photo_url" text,
+	"socials" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sponsor_reps" (
+	"sponsor_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "sponsor_reps_sponsor_id_user_id_pk" PRIMARY KEY("sponsor_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sponsors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"tier" text NOT NULL,
+	"logo_url" text,
+	"description" text DEFAULT '' NOT NULL,
+	"links" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_staff" ADD CONSTRAINT "event_staff_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_staff" ADD CONSTRAINT "event_staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_speakers" ADD CONSTRAINT "session_speakers_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_speakers" ADD CONSTRAINT "session_speakers_speaker_id_speakers_id_fk" FOREIGN KEY ("speaker_id") REFERENCES "public"."speakers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "speakers" ADD CONSTRAINT "speakers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "speakers" ADD CONSTRAINT "speakers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsor_reps" ADD CONSTRAINT "sponsor_reps_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsor_reps" ADD CONSTRAINT "sponsor_reps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_identity" ON "users" USING btree ("auth_provider","auth_subject");--> statement-breakpoint
+CREATE INDEX "event_staff_user_id_index" ON "event_staff" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_active_booking" ON "bookings" USING btree ("session_id","user_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "bookings_user_id_event_id_index" ON "bookings" USING btree ("user_id","event_id");--> statement-breakpoint
+CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_about_user_id_index" ON "notifications" USING btree ("about_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_active_registration" ON "registrations" USING btree ("event_id","user_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE UNIQUE INDEX "registrations_short_code" ON "registrations" USING btree ("event_id","short_code");--> statement-breakpoint
+CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_speakers_speaker_id_index" ON "session_speakers" USING btree ("speaker_id");--> statement-breakpoint
+CREATE INDEX "sessions_event_id_starts_at_index" ON "sessions" USING btree ("event_id","starts_at");--> statement-breakpoint
+CREATE INDEX "speakers_event_id_index" ON "speakers" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "speakers_user_id_index" ON "speakers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sponsor_reps_user_id_index" ON "sponsor_reps" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sponsors_event_id_index" ON "sponsors" USING btree ("event_id");

@@ -1,0 +1,4 @@
+/** Pinned to 1.4.4, which ships no types: the 1.6 binaries crash Node 20. */
+declare module 'fs-native-extensions' {
+  export function tryLock(descriptor: number): boolean;
+}

@@ -1,0 +1,59 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyMultipart from '@fastify/multipart';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { Server } from 'socket.io';
+import { acceptSockets } from './core/accept-sockets';
+import { errorCode } from './core/database';
+import { handleError } from './core/error-handler';
+import { Limits } from './core/limits';
+import { mountDomains } from './core/mount';
+import { forbidden } from './core/refusal';
+import type { Dependencies, Services } from './core/services';
+import { Signer } from './core/signing';
+import { Sockets } from './core/sockets';
+import { serveWebApp } from './core/web-app';
+import { domains } from './domains';
+import { authenticate } from './domains/accounts/public';
+import { openChapter } from './domains/chapter/public';
+
+export interface AppOptions {
+  /** The web build. Without it only the API is served. */
+  webRoot?: string;
+  acceptsHost?: (host: string | undefined) => boolean;
+  logLevel?: 'info' | 'warn' | 'silent';
+}
+
+const MAX_JSON_BYTES = 512 * 1024;
+
+export async function buildApp(dependencies: Dependencies, options: AppOptions = {}): Promise<FastifyInstance> {
+  const { webRoot, acceptsHost = () => true, logLevel = 'info' } = options;
+  const { signingKey } = await openChapter(dependencies.database.db, dependencies.settings.mode);
+  const app = Fastify({ logger: { level: logLevel }, bodyLimit: MAX_JSON_BYTES, frameworkErrors: handleError });
+
+  const report = (error: unknown): void => app.log.error({ code: errorCode(error) }, 'background work failed');
+  const io = new Server(app.server, {
+    serveClient: false,
+    maxHttpBufferSize: 16 * 1024,
+    allowRequest: (request, answer) => answer(null, acceptsHost(request.headers.host)),
+  });
+  const services: Services = {
+    ...dependencies,
+    signer: new Signer(signingKey),
+    limits: new Limits(),
+    sockets: new Sockets(io, report),
+    report,
+  };
+
+  app.setErrorHandler(handleError);
+  app.addHook('onRequest', (request, _reply, next) => {
+    next(acceptsHost(request.headers.host) ? undefined : forbidden('This server does not answer to that name.'));
+  });
+  app.addHook('preClose', () => services.sockets.close());
+  await app.register(fastifyCompress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+  await app.register(fastifyMultipart);
+
+  mountDomains(app, services, authenticate, domains);
+  acceptSockets(services, authenticate, domains);
+  await serveWebApp(app, webRoot);
+  return app;
+}

@@ -1,0 +1,21 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import { timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from these builders */
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+/** Kept to the millisecond, so that a time survives a trip through a Date and a cursor. Set it from the clock. */
+export const time = () => timestamp({ withTimezone: true, precision: 3 });
+/* eslint-enable @typescript-eslint/explicit-function-return-type */
+
+/** `column = any(ids)` with one parameter, where `inArray` would take one per id and fail past 65,535. */
+export function isAnyOf(column: Column, values: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** Splits rows into inserts that stay under PostgreSQL's limit on parameters. */
+export function inBatches<Row>(rows: readonly Row[], size = 1000): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
+    rows.slice(index * size, (index + 1) * size),
+  );
+}

@@ -1,0 +1,50 @@
+import type { CountryCode } from 'libphonenumber-js/max';
+import type { Database } from './database';
+import type { Limits } from './limits';
+import type { Signer } from './signing';
+import type { Sockets } from './sockets';
+
+export interface Settings {
+  mode: 'local' | 'live';
+  chapterName: string;
+  /** The address that people reach the server at, without a trailing slash. */
+  publicUrl: string;
+  /** Lower case. */
+  organizerEmails: string[];
+  phoneRegion?: CountryCode;
+}
+
+export interface Identity {
+  provider: string;
+  subject: string;
+  /** Verified by the provider, in lower case. */
+  email: string;
+  name: string;
+}
+
+/** Checks an ID token. Throws a refusal if it is not good. */
+export type VerifyIdentity = (idToken: string) => Promise<Identity>;
+
+export interface FileStore {
+  /** Resolves once the bytes are on disk. */
+  write(name: string, bytes: Buffer): Promise<void>;
+  read(name: string): Promise<Buffer | undefined>;
+  remove(name: string): Promise<void>;
+}
+
+/** What the commands and the tests hand to `buildApp`. */
+export interface Dependencies {
+  settings: Settings;
+  database: Database;
+  files: FileStore;
+  verifyIdentity: VerifyIdentity;
+  clock: () => Date;
+}
+
+export interface Services extends Dependencies {
+  signer: Signer;
+  limits: Limits;
+  sockets: Sockets;
+  /** Logs a failure of work that no request waits for. */
+  report: (error: unknown) => void;
+}

@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { primaryId, time } from '../../core/columns';
+import { users } from '../accounts/tables';
+import { events } from '../events/tables';
+import { sessions } from '../sessions/tables';
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: primaryId(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: 'cascade' }),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted: past attendance stays in the totals, anonymous. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    status: text({ enum: ['reserved', 'attended', 'cancelled'] })
+      .notNull()
+      .default('reserved'),
+    createdAt: time().notNull(),
+  },
+  (table) => [
+    uniqueIndex('one_active_booking')
+      .on(table.sessionId, table.userId)
+      .where(sql`status <> 'cancelled'`),
+    index().on(table.userId, table.eventId),
+  ],
+);
+export type BookingRow = typeof bookings.$inferSelect;

@@ -1,0 +1,50 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Context } from '../../core/context';
+import { registrations } from '../registrations/tables';
+import { notifications } from './tables';
+
+export interface Notice {
+  title: string;
+  body: string;
+  /** A path from `links`. */
+  target: string;
+  /** Set it whenever the text names or quotes a person. */
+  aboutUserId?: string;
+}
+
+/** Writes each person's own notice in one statement of the change's transaction, and wakes their apps after commit. */
+export async function notifyEach(context: Context, notices: (Notice & { userId: string })[]): Promise<void> {
+  if (notices.length === 0) return;
+  await context.db.execute(sql`
+    insert into ${notifications} (user_id, about_user_id, title, body, target, created_at)
+    select "userId", "aboutUserId", title, body, target, ${context.now.toISOString()}
+    from json_to_recordset(${JSON.stringify(notices)}::text::json)
+      as notice("userId" uuid, "aboutUserId" uuid, title text, body text, target text)`);
+  context.markStale(
+    notices.map((notice) => notice.userId),
+    '/notifications',
+  );
+}
+
+export function notify(context: Context, userIds: readonly string[], notice: Notice): Promise<void> {
+  return notifyEach(
+    context,
+    [...new Set(userIds)].map((userId) => ({ ...notice, userId })),
+  );
+}
+
+/** Everyone whose registration for the event is not cancelled. */
+export async function registrantIds({ db }: Context, eventId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: registrations.userId })
+    .from(registrations)
+    .where(and(eq(registrations.eventId, eventId), ne(registrations.status, 'cancelled')));
+  return rows.flatMap((row) => row.userId ?? []);
+}
+
+/** Returns how many people were told. */
+export async function notifyRegistrants(context: Context, eventId: string, notice: Notice): Promise<number> {
+  const userIds = await registrantIds(context, eventId);
+  await notify(context, userIds, notice);
+  return userIds.length;
+}

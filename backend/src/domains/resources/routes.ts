@@ -1,0 +1,3 @@
+import type { Domain } from '../../core/domain';
+
+export const resourcesDomain: Domain = { handlers: [] };
