@@ -1,0 +1,38 @@
+import { links } from '@event-companion/contract/shared/links';
+import type { ReactNode } from 'react';
+import { jobLine, ProfileHeader } from '@/components/accounts/profile-header';
+import { Screen } from '@/components/shell/screen';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
+import { useMe } from '@/hooks/use-account';
+import { signOut } from '@/stores/account';
+import { confirm } from '@/stores/confirm';
+import { goTo } from '@/utils/navigate';
+
+async function askToSignOut(): Promise<void> {
+  const message = 'Your credentials and everything else saved on this device are removed until you sign in again.';
+  if (!(await confirm({ title: 'Sign out?', message, yes: 'Sign out', no: 'Stay signed in' }))) return;
+  goTo(links.events);
+  await signOut();
+}
+
+export default function ProfileRoute(): ReactNode {
+  const me = useMe();
+  return (
+    <Screen title="Profile" column="form">
+      <ProfileHeader name={me.name} photoUrl={me.photoUrl} subtitle={jobLine(me)} />
+      <MenuGroup>
+        <MenuRow icon="create-outline" title="Edit profile" onPress={() => goTo('/profile/edit')} />
+        <MenuRow icon="school-outline" title="Certificates" onPress={() => goTo(links.certificates)} />
+        <MenuRow icon="alarm-outline" title="Reminders and calendar" onPress={() => goTo('/profile/calendar')} />
+      </MenuGroup>
+      <MenuGroup title="Privacy">
+        <MenuRow icon="ribbon-outline" title="Shared with sponsors" onPress={() => goTo('/profile/shared-contacts')} />
+        <MenuRow icon="ban-outline" title="Blocked people" onPress={() => goTo('/profile/blocked')} />
+      </MenuGroup>
+      <MenuGroup title="Account">
+        <MenuRow icon="log-out-outline" title="Sign out" subtitle={me.email} onPress={askToSignOut} />
+        <MenuRow destructive icon="trash-outline" title="Delete account" onPress={() => goTo('/profile/delete')} />
+      </MenuGroup>
+    </Screen>
+  );
+}

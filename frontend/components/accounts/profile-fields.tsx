@@ -1,0 +1,53 @@
+import type { User } from '@event-companion/contract';
+import type { ReactNode } from 'react';
+import { CheckField } from '@/components/form/check-field';
+import { PictureField } from '@/components/form/picture-field';
+import { SocialsField } from '@/components/form/socials-field';
+import { TextField } from '@/components/form/text-field';
+import { useMe } from '@/hooks/use-account';
+import type { Form } from '@/hooks/use-form';
+import type { ApiError } from '@/services/api-error';
+
+export type ProfileValues = Pick<User, 'name' | 'photoUrl' | 'socials' | 'networkingVisible'> &
+  Record<'title' | 'company' | 'phone', string>;
+
+export function profileValues({
+  name,
+  title,
+  company,
+  phone,
+  photoUrl,
+  socials,
+  networkingVisible,
+}: User): ProfileValues {
+  return { name, title: title ?? '', company: company ?? '', phone: phone ?? '', photoUrl, socials, networkingVisible };
+}
+
+/** The part of the profile that a registration confirms. */
+export function ContactFields({ form }: { form: Form<ProfileValues> }): ReactNode {
+  const phoneHint = useMe().chapter.phoneRegion ? undefined : 'With the country code, such as +351.';
+  return (
+    <>
+      <TextField label="Name" kind="name" autoComplete="name" {...form.field('name')} />
+      <TextField label="Job title" {...form.field('title')} />
+      <TextField label="Company" kind="name" {...form.field('company')} />
+      <TextField label="Phone" kind="phone" autoComplete="tel" hint={phoneHint} {...form.field('phone')} />
+    </>
+  );
+}
+
+export function ProfileFields({ form, refusal }: { form: Form<ProfileValues>; refusal: ApiError | null }): ReactNode {
+  return (
+    <>
+      <PictureField label="Photo" shape="round" {...form.field('photoUrl')} />
+      <ContactFields form={form} />
+      <SocialsField refusal={refusal} {...form.field('socials')} />
+      <CheckField
+        role="switch"
+        label="Visible in networking"
+        hint="Once you are checked in, attendees see your name, job and photo. Only your connections see how to reach you."
+        {...form.field('networkingVisible')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function NextSession(_props: { eventId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,70 @@
+import { useIsMutating } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { Screen } from '@/components/shell/screen';
+import { ErrorBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { usePreventRemove } from '@/services/navigation';
+import { confirm } from '@/stores/confirm';
+import { goBack } from '@/utils/navigate';
+
+interface Props<Saved> {
+  title: string;
+  form: { dirty: boolean };
+  action: { busy: boolean; error: Error | null };
+  submitLabel?: string;
+  /** Resolves to undefined when the save was refused, as an action's `run` does. */
+  onSubmit: () => Promise<Saved | undefined>;
+  /** Goes back unless given. */
+  onSaved?: (saved: Saved) => void;
+  children: ReactNode;
+}
+
+/** A form with its button pinned. A refusal keeps what was typed, and leaving with changes asks first. */
+export function FormScreen<Saved>({
+  title,
+  form,
+  action,
+  submitLabel = 'Save',
+  onSubmit,
+  onSaved = goBack,
+  children,
+}: Props<Saved>): ReactNode {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  // Saving during an upload would leave the picture out.
+  const somethingIsSending = useIsMutating() > 0;
+
+  usePreventRemove(form.dirty, async ({ data }) => {
+    const question = {
+      title: 'Discard your changes?',
+      message: 'They have not been saved.',
+      yes: 'Discard',
+      no: 'Keep editing',
+      destructive: true,
+    };
+    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  async function submit(): Promise<void> {
+    const result = await onSubmit();
+    if (result === undefined) return;
+    saved.current = true;
+    onSaved(result);
+  }
+
+  return (
+    <Screen
+      title={title}
+      column="form"
+      footer={
+        <>
+          <ErrorBanner error={action.error} />
+          <Button large label={submitLabel} busy={action.busy} disabled={somethingIsSending} onPress={submit} />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PushBanner(_props: object): ReactNode {
+  return null;
+}

@@ -1,0 +1,16 @@
+import { type ReactNode, useEffect } from 'react';
+import { usePollQueue } from '@/hooks/use-poll-queue';
+import { usePushDelivery } from '@/hooks/use-push-delivery';
+import { useLiveUpdates } from '@/hooks/use-server-link';
+import { useSessionReminders } from '@/hooks/use-session-reminders';
+import { prepareOfflineStart } from '@/services/offline-start';
+
+/** What runs for as long as someone is signed in. It loads after the first screen has drawn. */
+export default function BackgroundWork(): ReactNode {
+  useLiveUpdates();
+  usePushDelivery();
+  useSessionReminders();
+  usePollQueue();
+  useEffect(prepareOfflineStart, []);
+  return null;
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useUnreadChats } from '@/hooks/use-unread-chats';
+import { useUnreadCount } from '@/hooks/use-unread-count';
+import { colors, layout, radius, shadows, space } from '@/styles/tokens';
+import { goTo } from '@/utils/navigate';
+import { INBOX, PROFILE, type Section, useSections } from './sections';
+import { UnreadDot, withUnread } from './unread-dot';
+
+function SectionTabs({
+  sections,
+  current,
+  tabStyle,
+}: {
+  sections: Section[];
+  current: Section;
+  tabStyle: StyleProp<ViewStyle>;
+}): ReactNode {
+  const unread: Record<string, number> = { Inbox: useUnreadCount(), Connections: useUnreadChats() };
+  return sections.map((section) => {
+    const selected = section === current;
+    const ink = selected ? colors.teal : colors.onTealSoft;
+    const count = unread[section.label] ?? 0;
+    return (
+      <Touchable
+        key={section.label}
+        role="tab"
+        aria-selected={selected}
+        label={withUnread(section.label, count)}
+        onPress={() => goTo(section.path)}
+        style={[styles.tab, tabStyle, selected && styles.selected]}
+      >
+        <View>
+          <Icon name={section.icon} size={22} color={ink} />
+          <UnreadDot count={count} />
+        </View>
+        <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          {section.label}
+        </Text>
+      </Touchable>
+    );
+  });
+}
+
+/** The phone's floating tab bar. */
+export function TabCapsule(): ReactNode {
+  const { tabs, current } = useSections();
+  const { bottom } = useSafeAreaInsets();
+  const side = tabs.length > 4 ? space.sm : space.lg;
+  return (
+    <View
+      role="tablist"
+      aria-label="Sections"
+      style={[styles.capsule, { left: side, right: side, bottom: Math.max(bottom, space.lg) }]}
+    >
+      <SectionTabs sections={tabs} current={current} tabStyle={styles.capsuleTab} />
+    </View>
+  );
+}
+
+/** Stands in for both of the phone's bars on a wide screen. */
+export function Rail(): ReactNode {
+  const { tabs, current } = useSections();
+  const { left } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      style={[styles.rail, { width: 92 + left, paddingLeft: left }]}
+      contentContainerStyle={styles.railContent}
+    >
+      <View role="tablist" aria-label="Sections" style={styles.railTabs}>
+        <SectionTabs sections={[...tabs, INBOX, PROFILE]} current={current} tabStyle={styles.railTab} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { alignItems: 'center', justifyContent: 'center' },
+  selected: { backgroundColor: colors.page },
+  capsule: {
+    position: 'absolute',
+    flexDirection: 'row',
+    minHeight: layout.tabBar,
+    padding: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.teal,
+    boxShadow: shadows.floating,
+  },
+  capsuleTab: { flexGrow: 1, flexShrink: 1, minWidth: layout.touch, borderRadius: radius.round },
+  rail: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.teal },
+  railContent: { flexGrow: 1, justifyContent: 'center', padding: 6 },
+  railTabs: { gap: 10 },
+  railTab: { minHeight: 56, borderRadius: radius.row },
+});

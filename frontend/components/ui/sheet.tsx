@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '@/hooks/use-wide';
+import { colors, radius, space } from '@/styles/tokens';
+import { IconButton, Ink } from './button';
+import { Row } from './layout';
+import { Heading } from './text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** A dialog in the middle on phones too. */
+  centered?: boolean;
+}
+
+/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is rendered. */
+export function Sheet({ title, onClose, children, centered }: Props): ReactNode {
+  const floats = useWide() || centered;
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, floats ? styles.dialog : { paddingBottom: insets.bottom }]}>
+          <Ink value={colors.teal}>
+            {!floats && <View style={styles.handle} />}
+            <Row style={styles.head}>
+              <Heading style={styles.title}>{title}</Heading>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          </Ink>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { width: '92%', maxWidth: 500, borderRadius: radius.sheet, marginBottom: space.xl },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.handle,
+  },
+  head: { paddingLeft: 20, paddingRight: space.sm, paddingTop: space.sm },
+  title: { flex: 1, fontSize: 20, lineHeight: 26 },
+  body: { padding: 20, paddingTop: space.sm, gap: space.md },
+});

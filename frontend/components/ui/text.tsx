@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { typography } from '@/styles/typography';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', color, centered, style, ...props }: Props): ReactNode {
+  return (
+    <NativeText
+      {...props}
+      style={[typography[variant], color !== undefined && { color }, centered && { textAlign: 'center' }, style]}
+    />
+  );
+}
+
+/** A heading that screen readers can jump to. */
+export function Heading({ variant = 'heading', level = 2, ...props }: Props & { level?: 1 | 2 | 3 }): ReactNode {
+  return <Text role="heading" aria-level={level} variant={variant} {...props} />;
+}

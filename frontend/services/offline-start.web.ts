@@ -1,0 +1,5 @@
+/** Installs the service worker that keeps the whole app on the device. Browsers allow one on HTTPS and localhost only. */
+export function prepareOfflineStart(): void {
+  if (!__DEV__ && 'serviceWorker' in navigator)
+    navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message: string;
+  /** Names the action, as "Cancel event". */
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+}
+
+export const useConfirm = create<{ open: (Question & { answer: (yes: boolean) => void }) | undefined }>(() => ({
+  open: undefined,
+}));
+
+/** Asks in the app's one confirm dialog. iOS shows one modal at a time, so do not ask from an open sheet. */
+export function confirm(question: Question): Promise<boolean> {
+  useConfirm.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    function answer(yes: boolean): void {
+      useConfirm.setState({ open: undefined });
+      resolve(yes);
+    }
+    useConfirm.setState({ open: { ...question, answer } });
+  });
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  kind: 'done' | 'problem';
+  /** Makes the toast a button. */
+  onPress?: () => void;
+}
+
+export const useToast = create<{ current: Toast | undefined }>(() => ({ current: undefined }));
+
+export function toast(message: string, onPress?: () => void): void {
+  useToast.setState({ current: { message, kind: 'done', onPress } });
+}
+
+export function toastProblem(error: unknown): void {
+  useToast.setState({ current: { message: error instanceof Error ? error.message : String(error), kind: 'problem' } });
+}
