@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { primaryId, time } from '../../core/columns';
+import { waitingColumns, waitingIndexes } from '../../core/waiting-list';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
 import { sessions } from '../sessions/tables';
@@ -30,3 +31,17 @@ export const bookings = pgTable(
   ],
 );
 export type BookingRow = typeof bookings.$inferSelect;
+
+export const sessionWaitlist = pgTable(
+  'session_waitlist',
+  waitingColumns(() => sessions.id),
+  waitingIndexes,
+);
+
+/** The secret in the address of a person's calendar feed. Replacing or deleting it revokes the address. */
+export const calendarFeeds = pgTable('calendar_feeds', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  secret: text().notNull().unique('calendar_feeds_secret'),
+});
