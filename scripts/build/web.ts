@@ -31,7 +31,7 @@ async function finishPage(): Promise<void> {
 async function writeServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: DIST,
-    globPatterns: ['**/*.{js,css,html,wasm,woff2,wav,ico}'],
+    globPatterns: ['**/*.{js,css,html,wasm,woff2,wav,ico,png}'],
     globIgnores: [],
     swDest: join(DIST, 'service-worker.js'),
     navigateFallback: '/index.html',
@@ -39,6 +39,7 @@ async function writeServiceWorker(): Promise<void> {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{16,32}\./,
     inlineWorkboxRuntime: true,
     clientsClaim: true,
+    skipWaiting: true,
     sourcemap: false,
   });
   // Workbox only warns when it leaves a file out, and the app would then not start offline.

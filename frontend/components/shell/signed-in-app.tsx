@@ -1,34 +1,43 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/ui/states';
+import { Loaded } from '@/components/ui/states';
 import { useAccountRefresh, useMe } from '@/hooks/use-account';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useLaterCode } from '@/hooks/use-later-code';
 import { useWide } from '@/hooks/use-wide';
+import { CrashGuard } from './crash-guard';
 import { Rail } from './navigation-bars';
 
-const ProfileSetup = lazy(() => import('@/components/accounts/profile-setup'));
-const BackgroundWork = lazy(() => import('./background-work'));
+function ProfileGate(): ReactNode {
+  return <Loaded query={useLaterCode()}>{({ ProfileSetup }) => <ProfileSetup />}</Loaded>;
+}
+
+/** Waits for the first screen's own calls, with which it would share a slow network. */
+function AfterFirstScreen(): ReactNode {
+  const settled = useDebounced(useIsFetching() === 0, 100, false);
+  const later = useLaterCode(settled).data;
+  return later && <later.BackgroundWork />;
+}
 
 export function SignedInApp(): ReactNode {
   const wide = useWide();
   const { profileComplete } = useMe();
   useAccountRefresh();
-  if (!profileComplete) {
-    return (
-      <Suspense fallback={<Spinner />}>
-        <ProfileSetup />
-      </Suspense>
-    );
-  }
+  if (!profileComplete) return <ProfileGate />;
   return (
     <View style={styles.app}>
       {wide && <Rail />}
       <View style={styles.screens}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        />
       </View>
-      <Suspense>
-        <BackgroundWork />
-      </Suspense>
+      <CrashGuard silent>
+        <AfterFirstScreen />
+      </CrashGuard>
     </View>
   );
 }
