@@ -26,6 +26,7 @@ export const colors = {
   /** Solid grounds for white text, as on the scanner's verdicts. */
   success: '#1F6A36',
   caution: '#7A4D00',
+  noted: '#27466B',
   camera: '#1C2224',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   qrInk: '#000000',
