@@ -31,6 +31,8 @@ const event = eventSummary.extend({
   capacityLeft: z.int().nullable(),
   coverUrl: z.string().nullable(),
   certificateMinSessions: z.int(),
+  /** Known with the event, so that a screen keeps room for a sponsor's placement before the sponsors have loaded. */
+  hasPlacements: z.boolean(),
 });
 export type Event = z.output<typeof event>;
 

@@ -43,3 +43,9 @@ export async function countPlaces(context: Context, eventId: string, change: num
     .where(eq(events.id, eventId));
   announcePlaces(context, eventId);
 }
+
+/** The caller holds the event's lock. */
+export async function setHasPlacements(context: Context, eventId: string, hasPlacements: boolean): Promise<void> {
+  await context.db.update(events).set({ hasPlacements }).where(eq(events.id, eventId));
+  context.markStale(`event:${eventId}`, `/events/${eventId}`);
+}

@@ -1,4 +1,4 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { primaryId, time } from '../../core/columns';
 
 export const events = pgTable('events', {
@@ -18,6 +18,8 @@ export const events = pgTable('events', {
     .default('draft'),
   coverUrl: text(),
   certificateMinSessions: integer().notNull().default(0),
+  /** It has sponsors, and their placements are not turned off. */
+  hasPlacements: boolean().notNull().default(false),
   /** Rises with each change of time, venue or status: a calendar entry's SEQUENCE. */
   revision: integer().notNull().default(0),
   createdAt: time().notNull(),
