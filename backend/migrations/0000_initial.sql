@@ -72,6 +72,7 @@ CREATE TABLE "events" (
 	"status" text DEFAULT 'draft' NOT NULL,
 	"cover_url" text,
 	"certificate_min_sessions" integer DEFAULT 0 NOT NULL,
+	"has_placements" boolean DEFAULT false NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -147,6 +148,19 @@ CREATE TABLE "speakers" (
 	"socials" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "placements_off" (
+	"event_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sponsor_packages" (
+	"event_id" uuid NOT NULL,
+	"tier" text NOT NULL,
+	"price" text NOT NULL,
+	"benefits" jsonb NOT NULL,
+	"places" integer,
+	CONSTRAINT "sponsor_packages_event_id_tier_pk" PRIMARY KEY("event_id","tier")
+);
+--> statement-breakpoint
 CREATE TABLE "sponsor_reps" (
 	"sponsor_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -159,6 +173,13 @@ CREATE TABLE "sponsors" (
 	"name" text NOT NULL,
 	"tier" text NOT NULL,
 	"logo_url" text,
+	"logo_look" jsonb,
+	"banner_url" text,
+	"tagline" text,
+	"booth" text,
+	"offer" text,
+	"offer_url" text,
+	"brochures" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"links" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
@@ -183,6 +204,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_event_id_events_id_fk" FOREIGN K
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "placements_off" ADD CONSTRAINT "placements_off_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsor_packages" ADD CONSTRAINT "sponsor_packages_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sponsor_reps" ADD CONSTRAINT "sponsor_reps_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sponsor_reps" ADD CONSTRAINT "sponsor_reps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -22,7 +22,9 @@ export type SponsorFields = Body<'POST /events/:id/sponsors'>;
 /** Adds a sponsor to the event, or changes the one with this id. */
 export function useSaveSponsor(eventId: string, id: string | undefined): Action<SponsorFields, SponsorPage> {
   const save = (body: SponsorFields): Promise<SponsorPage> =>
-    id ? api('PATCH /sponsors/:id', { params: { id }, body }) : api('POST /events/:id/sponsors', { params: { id: eventId }, body });
+    id
+      ? api('PATCH /sponsors/:id', { params: { id }, body })
+      : api('POST /events/:id/sponsors', { params: { id: eventId }, body });
   return useAction(save, {
     errors: 'inline',
     refresh: listsOf(eventId),
@@ -50,11 +52,17 @@ export function useRemovePackage(eventId: string): ApiAction<'DELETE /events/:id
   return useApiAction('DELETE /events/:id/sponsor-packages', { refresh: [`/events/${eventId}/sponsor-packages`] });
 }
 
-export function usePlacementSwitch(eventId: string): { setting: Loadable<{ on: boolean }>; turn: (on: boolean) => void } {
+export function usePlacementSwitch(eventId: string): {
+  setting: Loadable<{ on: boolean }>;
+  turn: (on: boolean) => void;
+} {
   const target = { params: { id: eventId } };
   const { run } = useApiAction('PUT /events/:id/placements', {
     refresh: listsOf(eventId),
     onSuccess: (setting) => updateReply('GET /events/:id/placements', target, () => setting),
   });
-  return { setting: useApiQuery('GET /events/:id/placements', target), turn: (on) => void run({ ...target, body: { on } }) };
+  return {
+    setting: useApiQuery('GET /events/:id/placements', target),
+    turn: (on) => void run({ ...target, body: { on } }),
+  };
 }

@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import type { EndpointMap } from '../endpoint';
-import { clearable, done, email, freeText, id, instant, listOf, mediaUrl, requiredText, webLink, wholeNumber } from '../fields';
+import {
+  clearable,
+  done,
+  email,
+  freeText,
+  id,
+  instant,
+  listOf,
+  mediaUrl,
+  requiredText,
+  webLink,
+  wholeNumber,
+} from '../fields';
 import { MAX_BROCHURES, MAX_SPONSOR_LINKS, TIERS } from '../shared/sponsorship';
 
 export const tier = z.enum(TIERS, 'Choose platinum, gold, silver or partner.');
@@ -83,8 +95,18 @@ export type SponsorPackage = z.output<typeof sponsorPackage>;
 const placements = z.object({ on: z.boolean('Choose on or off.') });
 
 export const sponsorEndpoints = {
-  'GET /events/:id/sponsors': { summary: "An event's sponsors, by tier and name", access: 'member', output: listOf(sponsor) },
-  'POST /events/:id/sponsors': { summary: 'Adds a sponsor', access: 'organizer', body: sponsorFields, status: 201, output: sponsorPage },
+  'GET /events/:id/sponsors': {
+    summary: "An event's sponsors, by tier and name",
+    access: 'member',
+    output: listOf(sponsor),
+  },
+  'POST /events/:id/sponsors': {
+    summary: 'Adds a sponsor',
+    access: 'organizer',
+    body: sponsorFields,
+    status: 201,
+    output: sponsorPage,
+  },
   'GET /sponsors/:id': { summary: "A sponsor's page", access: 'member', output: sponsorPage },
   'PATCH /sponsors/:id': {
     summary: "Changes a sponsor's page. Only organizers may change its tier or representatives",
@@ -93,7 +115,11 @@ export const sponsorEndpoints = {
     output: sponsorPage,
   },
   'DELETE /sponsors/:id': { summary: 'Removes a sponsor with its leads and counts', access: 'organizer', output: done },
-  'GET /events/:id/sponsor-packages': { summary: 'The packages on offer, with the places left', access: 'member', output: listOf(sponsorPackage) },
+  'GET /events/:id/sponsor-packages': {
+    summary: 'The packages on offer, with the places left',
+    access: 'member',
+    output: listOf(sponsorPackage),
+  },
   'PUT /events/:id/sponsor-packages': {
     summary: "Describes one tier's package",
     access: 'organizer',
@@ -111,6 +137,15 @@ export const sponsorEndpoints = {
     query: z.object({ tier }),
     output: done,
   },
-  'GET /events/:id/placements': { summary: 'Whether placements are turned on', access: 'organizer', output: placements },
-  'PUT /events/:id/placements': { summary: 'Turns placements on or off', access: 'organizer', body: placements, output: placements },
+  'GET /events/:id/placements': {
+    summary: 'Whether placements are turned on',
+    access: 'organizer',
+    output: placements,
+  },
+  'PUT /events/:id/placements': {
+    summary: 'Turns placements on or off',
+    access: 'organizer',
+    body: placements,
+    output: placements,
+  },
 } satisfies EndpointMap;

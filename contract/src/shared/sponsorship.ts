@@ -2,7 +2,12 @@
 export const TIERS = ['platinum', 'gold', 'silver', 'partner'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export const TIER_NAMES: Record<Tier, string> = { platinum: 'Platinum', gold: 'Gold', silver: 'Silver', partner: 'Partner' };
+export const TIER_NAMES: Record<Tier, string> = {
+  platinum: 'Platinum',
+  gold: 'Gold',
+  silver: 'Silver',
+  partner: 'Partner',
+};
 
 export const TIER_WEIGHTS: Record<Tier, number> = { platinum: 8, gold: 4, silver: 2, partner: 1 };
 
@@ -26,7 +31,11 @@ const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
  * The sponsor for a screen's nth placement. Sponsors hold arcs of a circle by weight. The seed picks where a screen
  * starts, and golden-ratio steps from there spread even a short list's turns evenly.
  */
-export function sponsorForTurn<S extends { tier: Tier }>(sponsors: readonly S[], seed: string, turn: number): S | undefined {
+export function sponsorForTurn<S extends { tier: Tier }>(
+  sponsors: readonly S[],
+  seed: string,
+  turn: number,
+): S | undefined {
   const total = sponsors.reduce((sum, { tier }) => sum + TIER_WEIGHTS[tier], 0);
   let left = ((fractionOf(seed) + turn * GOLDEN_STEP) % 1) * total;
   return sponsors.find(({ tier }) => (left -= TIER_WEIGHTS[tier]) < 0);

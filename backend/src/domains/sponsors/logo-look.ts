@@ -7,7 +7,12 @@ const PALE = 215;
 /** Measures a stored logo once, so that every screen can size it and choose its ground before it has loaded. */
 export async function measureLogo(picture: Buffer): Promise<LogoLook> {
   const { width, height } = await sharp(picture).metadata();
-  const pixels = await sharp(picture).resize(SAMPLE_SIDE, SAMPLE_SIDE, { fit: 'fill' }).toColourspace('srgb').ensureAlpha().raw().toBuffer();
+  const pixels = await sharp(picture)
+    .resize(SAMPLE_SIDE, SAMPLE_SIDE, { fit: 'fill' })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
   let [ink, paleInk] = [0, 0];
   for (let at = 0; at < pixels.length; at += 4) {
     const [red = 0, green = 0, blue = 0, alpha = 0] = pixels.subarray(at, at + 4);

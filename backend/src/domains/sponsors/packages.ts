@@ -15,12 +15,17 @@ export async function listPackages({ db }: Context, eventId: string): Promise<Pa
     .groupBy(sponsorPackages.eventId, sponsorPackages.tier);
   return wholeList(
     rows
-      .map(({ offered, taken }) => ({ ...offered, placesLeft: offered.places === null ? null : Math.max(0, offered.places - taken) }))
+      .map(({ offered, taken }) => ({
+        ...offered,
+        placesLeft: offered.places === null ? null : Math.max(0, offered.places - taken),
+      }))
       .sort((a, b) => TIERS.indexOf(a.tier) - TIERS.indexOf(b.tier)),
   );
 }
 
-export async function savePackage(request: Request<'PUT /events/:id/sponsor-packages'>): Promise<Result<'PUT /events/:id/sponsor-packages'>> {
+export async function savePackage(
+  request: Request<'PUT /events/:id/sponsor-packages'>,
+): Promise<Result<'PUT /events/:id/sponsor-packages'>> {
   const { db, event, body } = request;
   const terms = { price: body.price, benefits: body.benefits ?? [], places: body.places ?? null };
   await db
@@ -31,9 +36,13 @@ export async function savePackage(request: Request<'PUT /events/:id/sponsor-pack
   return listPackages(request, event.id);
 }
 
-export async function removePackage(request: Request<'DELETE /events/:id/sponsor-packages'>): Promise<Result<'DELETE /events/:id/sponsor-packages'>> {
+export async function removePackage(
+  request: Request<'DELETE /events/:id/sponsor-packages'>,
+): Promise<Result<'DELETE /events/:id/sponsor-packages'>> {
   const { db, event, query } = request;
-  await db.delete(sponsorPackages).where(and(eq(sponsorPackages.eventId, event.id), eq(sponsorPackages.tier, query.tier)));
+  await db
+    .delete(sponsorPackages)
+    .where(and(eq(sponsorPackages.eventId, event.id), eq(sponsorPackages.tier, query.tier)));
   request.markStale(`event:${event.id}`, `/events/${event.id}/sponsor-packages`);
   return {};
 }

@@ -14,7 +14,9 @@ export async function settlePlacements(context: Context, eventId: string): Promi
   await setHasPlacements(context, eventId, hasSponsors && (await placementsAreOn(context, eventId)));
 }
 
-export async function switchPlacements(request: Request<'PUT /events/:id/placements'>): Promise<Result<'PUT /events/:id/placements'>> {
+export async function switchPlacements(
+  request: Request<'PUT /events/:id/placements'>,
+): Promise<Result<'PUT /events/:id/placements'>> {
   const { db, body } = request;
   const { id: eventId } = await lockEvent(request, request.event.id);
   if (body.on) await db.delete(placementsOff).where(eq(placementsOff.eventId, eventId));

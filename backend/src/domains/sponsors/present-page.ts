@@ -5,9 +5,18 @@ import { type UserRow, users } from '../accounts/tables';
 import { sessions } from '../sessions/tables';
 import { type SponsorRow, sponsorReps } from './tables';
 
-export async function presentPage({ db }: Context, sponsor: SponsorRow, viewer: UserRow): Promise<Unparsed<'GET /sponsors/:id', 'output'>> {
+export async function presentPage(
+  { db }: Context,
+  sponsor: SponsorRow,
+  viewer: UserRow,
+): Promise<Unparsed<'GET /sponsors/:id', 'output'>> {
   const representatives = await db
-    .select({ id: users.id, name: users.name, email: users.email, hasSignedIn: isNotNull(users.authSubject).mapWith(Boolean) })
+    .select({
+      id: users.id,
+      name: users.name,
+      email: users.email,
+      hasSignedIn: isNotNull(users.authSubject).mapWith(Boolean),
+    })
     .from(sponsorReps)
     .innerJoin(users, eq(users.id, sponsorReps.userId))
     .where(eq(sponsorReps.sponsorId, sponsor.id))
@@ -15,7 +24,9 @@ export async function presentPage({ db }: Context, sponsor: SponsorRow, viewer: 
   const sponsored = await db
     .select()
     .from(sessions)
-    .where(and(eq(sessions.eventId, sponsor.eventId), eq(sessions.sponsorId, sponsor.id), eq(sessions.cancelled, false)))
+    .where(
+      and(eq(sessions.eventId, sponsor.eventId), eq(sessions.sponsorId, sponsor.id), eq(sessions.cancelled, false)),
+    )
     .orderBy(sessions.startsAt);
   const repUserIds = representatives.map((person) => person.id);
   const seeLeads = repUserIds.includes(viewer.id);

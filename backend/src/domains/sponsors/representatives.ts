@@ -17,12 +17,21 @@ export async function namedRepresentatives(
   if (!repUserIds && !repEmails) return undefined;
   const ids = [...new Set(repUserIds?.map((id) => id.toLowerCase()))];
   const known = await context.db.select({ id: users.id }).from(users).where(isAnyOf(users.id, ids)).for('key share');
-  if (known.length < ids.length) throw invalid({ repUserIds: 'One of these people has no account. Name them by e-mail.' });
-  const byEmail = await ensurePeople(context, (repEmails ?? []).map((email) => ({ email })));
+  if (known.length < ids.length)
+    throw invalid({ repUserIds: 'One of these people has no account. Name them by e-mail.' });
+  const byEmail = await ensurePeople(
+    context,
+    (repEmails ?? []).map((email) => ({ email })),
+  );
   return [...new Set([...ids, ...[...byEmail.values()].map((person) => person.id)])];
 }
 
-export async function setRepresentatives(context: Context, event: EventRow, sponsor: SponsorRow, userIds: string[]): Promise<void> {
+export async function setRepresentatives(
+  context: Context,
+  event: EventRow,
+  sponsor: SponsorRow,
+  userIds: string[],
+): Promise<void> {
   const { db } = context;
   const removed = await db
     .delete(sponsorReps)
@@ -30,11 +39,20 @@ export async function setRepresentatives(context: Context, event: EventRow, spon
     .returning();
   const rows = userIds.map((userId) => ({ sponsorId: sponsor.id, userId }));
   const added = rows.length > 0 ? await db.insert(sponsorReps).values(rows).onConflictDoNothing().returning() : [];
-  context.markStale([...removed, ...added].map((row) => row.userId), '/me', '/me/registrations', `/sponsors/${sponsor.id}*`);
+  context.markStale(
+    [...removed, ...added].map((row) => row.userId),
+    '/me',
+    '/me/registrations',
+    `/sponsors/${sponsor.id}*`,
+  );
   if (event.status === 'draft') return;
-  await notify(context, added.map((row) => row.userId), {
-    title: `You represent ${sponsor.name}`,
-    body: `Edit its page and follow its leads at ${event.title}.`,
-    target: links.sponsorWorkspace(sponsor.id),
-  });
+  await notify(
+    context,
+    added.map((row) => row.userId),
+    {
+      title: `You represent ${sponsor.name}`,
+      body: `Edit its page and follow its leads at ${event.title}.`,
+      target: links.sponsorWorkspace(sponsor.id),
+    },
+  );
 }

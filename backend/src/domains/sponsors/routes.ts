@@ -11,7 +11,15 @@ import { sponsorReps, sponsors } from './tables';
 async function listSponsors(request: Request<'GET /events/:id/sponsors'>): Promise<Result<'GET /events/:id/sponsors'>> {
   const { db, event, user } = request;
   const rows = await sponsorsOf(request, event.id);
-  const reps = await db.select().from(sponsorReps).where(isAnyOf(sponsorReps.sponsorId, rows.map((row) => row.id)));
+  const reps = await db
+    .select()
+    .from(sponsorReps)
+    .where(
+      isAnyOf(
+        sponsorReps.sponsorId,
+        rows.map((row) => row.id),
+      ),
+    );
   return wholeList(
     rows.map((sponsor) => {
       const repUserIds = reps.filter((rep) => rep.sponsorId === sponsor.id).map((rep) => rep.userId);
@@ -24,8 +32,12 @@ export const sponsorsDomain: Domain = {
   records: { sponsors },
   handlers: [
     handle('GET /events/:id/sponsors', listSponsors),
-    handle('POST /events/:id/sponsors', async (request) => presentPage(request, await createSponsor(request, request.event.id, request.body), request.user)),
-    handle('GET /sponsors/:id', async (request) => presentPage(request, await loadSponsor(request, request.params.id), request.user)),
+    handle('POST /events/:id/sponsors', async (request) =>
+      presentPage(request, await createSponsor(request, request.event.id, request.body), request.user),
+    ),
+    handle('GET /sponsors/:id', async (request) =>
+      presentPage(request, await loadSponsor(request, request.params.id), request.user),
+    ),
     handle('PATCH /sponsors/:id', changeSponsor),
     handle('DELETE /sponsors/:id', removeSponsor),
     handle('GET /events/:id/sponsor-packages', (request) => listPackages(request, request.event.id)),

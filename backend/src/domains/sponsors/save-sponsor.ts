@@ -22,12 +22,17 @@ async function readPicture(context: Context, url: string, field: string): Promis
 }
 
 /** Checks the uploads that are new to the page, and measures a new logo. */
-async function checkUploads(context: Context, changes: Changes, before?: SponsorRow): Promise<{ logoLook?: LogoLook | null }> {
+async function checkUploads(
+  context: Context,
+  changes: Changes,
+  before?: SponsorRow,
+): Promise<{ logoLook?: LogoLook | null }> {
   const { logoUrl, bannerUrl, brochures = [] } = changes;
   if (bannerUrl && bannerUrl !== before?.bannerUrl) await readPicture(context, bannerUrl, 'bannerUrl');
   for (const [index, { url }] of brochures.entries()) {
     const isNew = !before?.brochures.some((kept) => kept.url === url);
-    if (isNew && !(await findMedia(context, url))) throw invalid({ [`brochures.${index}.url`]: 'Upload the file first.' });
+    if (isNew && !(await findMedia(context, url)))
+      throw invalid({ [`brochures.${index}.url`]: 'Upload the file first.' });
   }
   if (logoUrl === undefined || logoUrl === before?.logoUrl) return {};
   return { logoLook: logoUrl === null ? null : await measureLogo(await readPicture(context, logoUrl, 'logoUrl')) };
@@ -37,11 +42,20 @@ function announce(context: Context, { id, eventId }: SponsorRow): void {
   context.markStale(`event:${eventId}`, `/events/${eventId}/sponsor*`, `/sponsors/${id}`);
 }
 
-export async function createSponsor(context: Context, eventId: string, fields: Parsed<'POST /events/:id/sponsors', 'body'>): Promise<SponsorRow> {
+export async function createSponsor(
+  context: Context,
+  eventId: string,
+  fields: Parsed<'POST /events/:id/sponsors', 'body'>,
+): Promise<SponsorRow> {
   const { repUserIds, repEmails, ...page } = fields;
   const look = await checkUploads(context, fields);
   const event = await lockEvent(context, eventId);
-  const sponsor = only(await context.db.insert(sponsors).values({ ...page, ...look, eventId }).returning());
+  const sponsor = only(
+    await context.db
+      .insert(sponsors)
+      .values({ ...page, ...look, eventId })
+      .returning(),
+  );
   const team = await namedRepresentatives(context, { repUserIds, repEmails });
   if (team) await setRepresentatives(context, event, sponsor, team);
   await settlePlacements(context, eventId);
@@ -55,7 +69,9 @@ export async function changeSponsor(request: Request<'PATCH /sponsors/:id'>): Pr
   const [before] = await db.select().from(sponsors).where(eq(sponsors.id, params.id)).for('no key update');
   if (!before) throw notFound();
   const team = await namedRepresentatives(request, { repUserIds, repEmails });
-  const current = (await db.select().from(sponsorReps).where(eq(sponsorReps.sponsorId, before.id))).map((row) => row.userId);
+  const current = (await db.select().from(sponsorReps).where(eq(sponsorReps.sponsorId, before.id))).map(
+    (row) => row.userId,
+  );
   const changesTeam = team && (team.length !== current.length || team.some((id) => !current.includes(id)));
   if (user.role !== 'organizer' && (changesTeam || (page.tier ?? before.tier) !== before.tier))
     throw forbidden('Only an organizer can change the tier or the representatives.');

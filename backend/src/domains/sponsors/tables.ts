@@ -45,7 +45,9 @@ export const sponsorReps = pgTable(
 export const sponsorPackages = pgTable(
   'sponsor_packages',
   {
-    eventId: uuid().notNull().references(() => events.id, { onDelete: 'cascade' }),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: 'cascade' }),
     tier: text({ enum: TIERS }).notNull(),
     price: text().notNull(),
     benefits: jsonb().$type<string[]>().notNull(),
@@ -56,5 +58,7 @@ export const sponsorPackages = pgTable(
 
 /** Events whose organizer has turned placements off. */
 export const placementsOff = pgTable('placements_off', {
-  eventId: uuid().primaryKey().references(() => events.id, { onDelete: 'cascade' }),
+  eventId: uuid()
+    .primaryKey()
+    .references(() => events.id, { onDelete: 'cascade' }),
 });
