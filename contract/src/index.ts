@@ -1,5 +1,6 @@
 export type * from './endpoint';
 export * from './fields';
+export * from './imports';
 export * from './routes';
 export type * from './signals';
 export type * from './domains/chapter';

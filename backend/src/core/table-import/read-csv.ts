@@ -1,0 +1,60 @@
+import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
+import { CsvError, parse } from 'csv-parse/sync';
+import { cleanCell, type Grid, type Reading, tooManyRows, TOP_ROWS, unreadable } from './grid';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** Leaves room for a blank line after every row. */
+const MAX_LINES = 3 * MAX_IMPORT_ROWS;
+
+/** The apostrophe that an export puts before a cell that would otherwise run as a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
+
+const NOT_UTF8 =
+  'The file is not UTF-8 text, so its accented letters cannot be read safely. In Excel, save it as "CSV UTF-8" or as a workbook (.xlsx).';
+
+/** An upload as text, or a refusal that says how to save it. */
+export function decodeText(bytes: Buffer): string {
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    if (!text.includes('\0')) return text;
+  } catch {
+    // Refused below.
+  }
+  throw unreadable(NOT_UTF8);
+}
+
+function split(text: string, delimiter: string, to: number, forgiving: boolean): Grid {
+  const records = parse(text, {
+    delimiter,
+    to,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: delimiter !== '\t',
+    skip_records_with_error: forgiving,
+  });
+  return records.map((cells) => cells.map((cell) => cleanCell(cell.replace(FORMULA_GUARD, ''))));
+}
+
+function splitWhole(text: string, delimiter: string): Grid {
+  try {
+    const grid = split(text, delimiter, MAX_LINES + 1, false);
+    if (grid.length > MAX_LINES) throw tooManyRows();
+    return grid;
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw unreadable(`Row ${Number(error.records) + 1} opens a quotation mark (") that is never closed.`);
+  }
+}
+
+export function csvReadings(bytes: Buffer): Reading[] {
+  const decoded = decodeText(bytes);
+  // Excel takes a first line such as `sep=;` as the separator, and does not count it as a row.
+  const [hint = '', named] = /^"?sep=([^"\r\n])"?\r?\n/i.exec(decoded) ?? [];
+  const text = decoded.slice(hint.length);
+  return (named ? [named] : SEPARATORS).map((separator) => ({
+    top: split(text, separator, TOP_ROWS, true),
+    whole: () => splitWhole(text, separator),
+  }));
+}
