@@ -1,3 +1,107 @@
+import { z } from 'zod';
 import type { EndpointMap } from '../endpoint';
+import {
+  clearable,
+  done,
+  email,
+  freeText,
+  id,
+  instant,
+  listOf,
+  mediaUrl,
+  pageQuery,
+  requiredText,
+  socials,
+  socialsOut,
+} from '../fields';
+import { sessionSummary } from './sessions';
 
-export const speakerEndpoints = {} satisfies EndpointMap;
+const speakerSummary = z.object({ id, eventId: id, name: z.string(), photoUrl: z.string().nullable() });
+export type SpeakerSummary = z.output<typeof speakerSummary>;
+
+const speaker = speakerSummary.extend({
+  bio: z.string(),
+  socials: socialsOut,
+  /** The linked person. Null for everyone but organizers and that person. */
+  userId: id.nullable(),
+  email: z.string().nullable(),
+  canEdit: z.boolean(),
+  sessions: z.array(sessionSummary),
+});
+export type Speaker = z.output<typeof speaker>;
+
+export const speakerFields = z.object({
+  name: requiredText(200, "Enter the speaker's name."),
+  bio: freeText(10_000).optional(),
+  photoUrl: clearable(mediaUrl),
+  socials: socials.optional(),
+  /** Links the profile to whoever signs in with this address. */
+  email: clearable(email),
+  /** The same, for a person whose id is known. */
+  userId: clearable(id.toLowerCase()),
+});
+
+const question = z.object({
+  id,
+  sessionId: id,
+  sessionTitle: z.string(),
+  text: z.string(),
+  answer: z.string().nullable(),
+  /** Null once the account is deleted. */
+  askerName: z.string().nullable(),
+  hidden: z.boolean(),
+  createdAt: instant,
+  canAnswer: z.boolean(),
+  canHide: z.boolean(),
+});
+export type Question = z.output<typeof question>;
+
+export const speakerEndpoints = {
+  'GET /events/:id/speakers': { summary: 'Speakers by name', access: 'member', output: listOf(speakerSummary) },
+  'POST /events/:id/speakers': {
+    summary: 'Creates a speaker',
+    access: 'organizer',
+    body: speakerFields,
+    status: 201,
+    output: speaker,
+  },
+  'GET /speakers/:id': { summary: 'One speaker with their sessions', access: 'member', output: speaker },
+  'PATCH /speakers/:id': {
+    summary: 'Changes a speaker. Speakers may change their own bio, photo and links',
+    access: 'owner',
+    body: speakerFields.partial(),
+    output: speaker,
+  },
+  'DELETE /speakers/:id': { summary: 'Deletes a speaker. Their sessions stay', access: 'organizer', output: done },
+  'GET /sessions/:id/questions': {
+    summary: "A session's questions, latest first. Hidden ones are listed for organizers only",
+    access: 'member',
+    query: pageQuery,
+    output: listOf(question),
+  },
+  'GET /speakers/:id/questions': {
+    summary: "The questions in all of a speaker's sessions, latest first",
+    access: 'member',
+    query: pageQuery,
+    output: listOf(question),
+  },
+  'POST /sessions/:id/questions': {
+    summary: 'Asks the speakers a question. NOT_REGISTERED, NO_QUESTIONS',
+    access: 'member',
+    body: z.object({ text: requiredText(300, 'Write your question.') }),
+    status: 201,
+    output: question,
+  },
+  'PUT /questions/:id/answer': {
+    summary: "Answers a question, as one of the session's speakers or an organizer",
+    access: 'member',
+    body: z.object({ answer: requiredText(2000, 'Write your answer.') }),
+    output: question,
+  },
+  'PATCH /questions/:id': {
+    summary: 'Hides a question, or shows it again',
+    access: 'organizer',
+    body: z.object({ hidden: z.boolean() }),
+    output: question,
+  },
+} satisfies EndpointMap;

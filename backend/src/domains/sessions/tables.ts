@@ -1,4 +1,5 @@
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { primaryId, time } from '../../core/columns';
 import { events } from '../events/tables';
 import { speakers } from '../speakers/tables';
@@ -28,8 +29,21 @@ export const sessions = pgTable(
     revision: integer().notNull().default(0),
     /** When the time or room last changed. */
     movedAt: time(),
+    /** The id that the file gave it, if it came from an import that had one. */
+    sourceId: text(),
+    /** Digests of what the last import said, by field. Null for a session made by hand. */
+    imported: jsonb().$type<Record<string, string>>(),
   },
-  (table) => [index().on(table.eventId, table.startsAt)],
+  (table) => [
+    index().on(table.eventId, table.startsAt),
+    index('limited_sessions')
+      .on(table.eventId)
+      .where(sql`seats is not null`),
+    index('sponsored_sessions')
+      .on(table.eventId)
+      .where(sql`sponsor_id is not null`),
+    uniqueIndex('sessions_source').on(table.eventId, table.sourceId),
+  ],
 );
 export type SessionRow = typeof sessions.$inferSelect;
 
@@ -46,3 +60,11 @@ export const sessionSpeakers = pgTable(
   },
   (table) => [primaryKey({ columns: [table.sessionId, table.speakerId] }), index().on(table.speakerId)],
 );
+
+/** Rises with each change to an event's sessions or speakers. Raising it is the lock that makes such changes take turns. */
+export const programmeVersions = pgTable('programme_versions', {
+  eventId: uuid()
+    .primaryKey()
+    .references(() => events.id, { onDelete: 'cascade' }),
+  version: integer().notNull(),
+});

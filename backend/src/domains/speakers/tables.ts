@@ -1,7 +1,8 @@
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId } from '../../core/columns';
+import { type AnyPgColumn, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { primaryId, time } from '../../core/columns';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
+import { sessions } from '../sessions/tables';
 
 export const speakers = pgTable(
   'speakers',
@@ -15,7 +16,33 @@ export const speakers = pgTable(
     bio: text().notNull().default(''),
     photoUrl: text(),
     socials: jsonb().$type<{ network: string; url: string }[]>().notNull().default([]),
+    /** The id that the file gave them, if they came from an import that had one. */
+    sourceId: text(),
+    /** The name in the last import, by which the next finds them after a correction here. */
+    importedName: text(),
+    /** Set once someone changes the bio in the app. Imports leave it alone from then on. */
+    bioEdited: boolean().notNull().default(false),
   },
   (table) => [index().on(table.eventId), index().on(table.userId)],
 );
 export type SpeakerRow = typeof speakers.$inferSelect;
+
+export const questions = pgTable(
+  'questions',
+  {
+    id: primaryId(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: 'cascade' }),
+    sessionId: uuid()
+      .notNull()
+      .references((): AnyPgColumn => sessions.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted: the question stays, anonymous. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    text: text().notNull(),
+    answer: text(),
+    hidden: boolean().notNull().default(false),
+    createdAt: time().notNull(),
+  },
+  (table) => [index().on(table.sessionId, table.createdAt, table.id), index().on(table.userId)],
+);
