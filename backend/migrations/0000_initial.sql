@@ -113,6 +113,11 @@ CREATE TABLE "registrations" (
 	"checked_in_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "programme_versions" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "session_speakers" (
 	"session_id" uuid NOT NULL,
 	"speaker_id" uuid NOT NULL,
@@ -135,7 +140,20 @@ CREATE TABLE "sessions" (
 	"cancelled" boolean DEFAULT false NOT NULL,
 	"sponsor_id" uuid,
 	"revision" integer DEFAULT 0 NOT NULL,
-	"moved_at" timestamp (3) with time zone
+	"moved_at" timestamp (3) with time zone,
+	"source_id" text,
+	"imported" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid,
+	"text" text NOT NULL,
+	"answer" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "speakers" (
@@ -145,7 +163,10 @@ CREATE TABLE "speakers" (
 	"name" text NOT NULL,
 	"bio" text DEFAULT '' NOT NULL,
 	"photo_url" text,
-	"socials" jsonb DEFAULT '[]'::jsonb NOT NULL
+	"socials" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"source_id" text,
+	"imported_name" text,
+	"bio_edited" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "placements_off" (
@@ -198,10 +219,14 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programme_versions" ADD CONSTRAINT "programme_versions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_speakers" ADD CONSTRAINT "session_speakers_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_speakers" ADD CONSTRAINT "session_speakers_speaker_id_speakers_id_fk" FOREIGN KEY ("speaker_id") REFERENCES "public"."speakers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "placements_off" ADD CONSTRAINT "placements_off_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +249,11 @@ CREATE UNIQUE INDEX "registrations_short_code" ON "registrations" USING btree ("
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_speakers_speaker_id_index" ON "session_speakers" USING btree ("speaker_id");--> statement-breakpoint
 CREATE INDEX "sessions_event_id_starts_at_index" ON "sessions" USING btree ("event_id","starts_at");--> statement-breakpoint
+CREATE INDEX "limited_sessions" ON "sessions" USING btree ("event_id") WHERE seats is not null;--> statement-breakpoint
+CREATE INDEX "sponsored_sessions" ON "sessions" USING btree ("event_id") WHERE sponsor_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_source" ON "sessions" USING btree ("event_id","source_id");--> statement-breakpoint
+CREATE INDEX "questions_session_id_created_at_id_index" ON "questions" USING btree ("session_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_user_id_index" ON "questions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "speakers_event_id_index" ON "speakers" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "speakers_user_id_index" ON "speakers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sponsor_reps_user_id_index" ON "sponsor_reps" USING btree ("user_id");--> statement-breakpoint

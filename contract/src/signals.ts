@@ -1,4 +1,5 @@
 import type { EventSignals } from './domains/events';
+import type { SessionSignals } from './domains/sessions';
 
 /**
  * What a socket may follow beyond its own person: an event it can see, or the door of an event where it is staff.
@@ -12,4 +13,4 @@ interface CoreSignals {
 }
 
 /** What the server sends over Socket.IO, by event name. */
-export type Signals = CoreSignals & EventSignals;
+export type Signals = CoreSignals & SessionSignals & EventSignals;

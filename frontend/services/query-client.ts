@@ -78,3 +78,9 @@ export function updateReply<R extends ReadRoute>(
 ): void {
   queryClient.setQueryData<Reply<R>>(keyOf(route, target), update);
 }
+
+/** The reply of a `useApiQuery` from memory or from the device, without asking the server. */
+export async function knownReply<R extends ReadRoute>(route: R, target: Target<R>): Promise<Reply<R> | undefined> {
+  const key = keyOf(route, target);
+  return queryClient.getQueryData<Reply<R>>(key) ?? readSaved<Reply<R>>(savedKey(key));
+}
