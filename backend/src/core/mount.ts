@@ -74,7 +74,9 @@ function mountOne(
 
     const eventId = context.body?.eventId;
     if (bodyGate && typeof eventId === 'string') context.foundEvent = await bodyGate(context.db, context.user, eventId);
-    if (needsRecord && !context.foundEvent) throw forbidden();
+    // Staff are staff of one event, so only an organizer may leave an optional `eventId` out.
+    const needsNoEvent = access === 'staff' && context.user?.role === 'organizer';
+    if (needsRecord && !context.foundEvent && !needsNoEvent) throw forbidden();
 
     const run = (): Promise<unknown> => mounted.handler(context as never);
     return sendResult(request, reply, endpoint, await (mounted.inTransaction ? context.transaction(run) : run()));
