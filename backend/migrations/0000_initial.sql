@@ -59,6 +59,18 @@ CREATE TABLE "chapter" (
 	"signing_key" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "scans_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"event_id" uuid NOT NULL,
+	"scan_id" uuid,
+	"scanner_id" uuid,
+	"registration_id" uuid,
+	"outcome" text NOT NULL,
+	"method" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"checked_in_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
@@ -214,6 +226,9 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_waitlist" ADD CONSTRAINT "session_waitlist_subject_id_sessions_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_waitlist" ADD CONSTRAINT "session_waitlist_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_scanner_id_users_id_fk" FOREIGN KEY ("scanner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +256,10 @@ CREATE UNIQUE INDEX "one_active_booking" ON "bookings" USING btree ("session_id"
 CREATE INDEX "bookings_user_id_event_id_index" ON "bookings" USING btree ("user_id","event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_waitlist_user_id_subject_id_index" ON "session_waitlist" USING btree ("user_id","subject_id");--> statement-breakpoint
 CREATE INDEX "session_waitlist_subject_id_ticket_index" ON "session_waitlist" USING btree ("subject_id","ticket");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_answer_per_scan" ON "scans" USING btree ("event_id","scan_id");--> statement-breakpoint
+CREATE INDEX "scans_event_id_id_index" ON "scans" USING btree ("event_id","id");--> statement-breakpoint
+CREATE INDEX "scans_scanner_id_index" ON "scans" USING btree ("scanner_id");--> statement-breakpoint
+CREATE INDEX "scans_registration_id_index" ON "scans" USING btree ("registration_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_about_user_id_index" ON "notifications" USING btree ("about_user_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
-import type { Domain } from '../../core/domain';
+import { type Domain, handle } from '../../core/domain';
+import { checkIn } from './check-in';
 
-export const doorDomain: Domain = { handlers: [] };
+export const doorDomain: Domain = { handlers: [handle('POST /checkins', checkIn, { inTransaction: false })] };

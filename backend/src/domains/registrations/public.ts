@@ -9,6 +9,8 @@ import { speakers } from '../speakers/tables';
 import { sponsorReps, sponsors } from '../sponsors/tables';
 import { type RegistrationRow, registrations } from './tables';
 
+export { admitting, revertCheckIn } from './check-in';
+
 export const isActive = ne(registrations.status, 'cancelled');
 
 /** A registration's type, to select beside `registrations`. It is worked out on reading, so it never lags a link. */
