@@ -71,6 +71,23 @@ CREATE TABLE "scans" (
 	"checked_in_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "enquiries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid,
+	"company" text NOT NULL,
+	"contact_name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"message" text NOT NULL,
+	"tier" text,
+	"status" text DEFAULT 'new' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"sponsor_id" uuid,
+	"fingerprint" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
@@ -86,6 +103,29 @@ CREATE TABLE "events" (
 	"certificate_min_sessions" integer DEFAULT 0 NOT NULL,
 	"has_placements" boolean DEFAULT false NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lead_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sponsor_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "leads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sponsor_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"company" text,
+	"email" text NOT NULL,
+	"phone" text,
+	"source" text NOT NULL,
+	"rating" text,
+	"note" text DEFAULT '' NOT NULL,
+	"search" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -181,6 +221,14 @@ CREATE TABLE "speakers" (
 	"bio_edited" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sponsor_touches" (
+	"sponsor_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"measure" text NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "sponsor_touches_sponsor_id_day_measure_token_pk" PRIMARY KEY("sponsor_id","day","measure","token")
+);
+--> statement-breakpoint
 CREATE TABLE "placements_off" (
 	"event_id" uuid PRIMARY KEY NOT NULL
 );
@@ -229,6 +277,13 @@ ALTER TABLE "session_waitlist" ADD CONSTRAINT "session_waitlist_user_id_users_id
 ALTER TABLE "scans" ADD CONSTRAINT "scans_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_scanner_id_users_id_fk" FOREIGN KEY ("scanner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lead_requests" ADD CONSTRAINT "lead_requests_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lead_requests" ADD CONSTRAINT "lead_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leads" ADD CONSTRAINT "leads_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leads" ADD CONSTRAINT "leads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -244,6 +299,7 @@ ALTER TABLE "questions" ADD CONSTRAINT "questions_session_id_sessions_id_fk" FOR
 ALTER TABLE "questions" ADD CONSTRAINT "questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsor_touches" ADD CONSTRAINT "sponsor_touches_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "placements_off" ADD CONSTRAINT "placements_off_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sponsor_packages" ADD CONSTRAINT "sponsor_packages_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sponsor_reps" ADD CONSTRAINT "sponsor_reps_sponsor_id_sponsors_id_fk" FOREIGN KEY ("sponsor_id") REFERENCES "public"."sponsors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +316,12 @@ CREATE UNIQUE INDEX "one_answer_per_scan" ON "scans" USING btree ("event_id","sc
 CREATE INDEX "scans_event_id_id_index" ON "scans" USING btree ("event_id","id");--> statement-breakpoint
 CREATE INDEX "scans_scanner_id_index" ON "scans" USING btree ("scanner_id");--> statement-breakpoint
 CREATE INDEX "scans_registration_id_index" ON "scans" USING btree ("registration_id");--> statement-breakpoint
+CREATE INDEX "enquiries_event_id_created_at_index" ON "enquiries" USING btree ("event_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_enquiry_per_sending" ON "enquiries" USING btree ("user_id","fingerprint");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_request_per_person" ON "lead_requests" USING btree ("user_id","sponsor_id");--> statement-breakpoint
+CREATE INDEX "lead_requests_sponsor_id_index" ON "lead_requests" USING btree ("sponsor_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_lead_per_person" ON "leads" USING btree ("user_id","sponsor_id");--> statement-breakpoint
+CREATE INDEX "leads_sponsor_id_created_at_id_index" ON "leads" USING btree ("sponsor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_about_user_id_index" ON "notifications" USING btree ("about_user_id");--> statement-breakpoint

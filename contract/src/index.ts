@@ -15,6 +15,7 @@ export type * from './domains/sessions';
 export type * from './domains/bookings';
 export type * from './domains/speakers';
 export type * from './domains/sponsors';
+export type * from './domains/sponsor-results';
 export type * from './domains/enquiries';
 export type * from './domains/leads';
 export type * from './domains/news';

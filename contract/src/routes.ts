@@ -11,6 +11,7 @@ import { sessionEndpoints } from './domains/sessions';
 import { bookingEndpoints } from './domains/bookings';
 import { speakerEndpoints } from './domains/speakers';
 import { sponsorEndpoints } from './domains/sponsors';
+import { sponsorResultEndpoints } from './domains/sponsor-results';
 import { enquiryEndpoints } from './domains/enquiries';
 import { leadEndpoints } from './domains/leads';
 import { newsEndpoints } from './domains/news';
@@ -35,6 +36,7 @@ const domains = [
   bookingEndpoints,
   speakerEndpoints,
   sponsorEndpoints,
+  sponsorResultEndpoints,
   enquiryEndpoints,
   leadEndpoints,
   newsEndpoints,

@@ -1,4 +1,5 @@
 import type { EventSignals } from './domains/events';
+import type { LeadSignals } from './domains/leads';
 import type { SessionSignals } from './domains/sessions';
 
 /**
@@ -13,4 +14,4 @@ interface CoreSignals {
 }
 
 /** What the server sends over Socket.IO, by event name. */
-export type Signals = CoreSignals & SessionSignals & EventSignals;
+export type Signals = CoreSignals & LeadSignals & SessionSignals & EventSignals;

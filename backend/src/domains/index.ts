@@ -20,6 +20,7 @@ import { resourcesDomain } from './resources/routes';
 import { sessionsDomain } from './sessions/routes';
 import { signInDomain } from './sign-in/routes';
 import { speakersDomain } from './speakers/routes';
+import { sponsorResultsDomain } from './sponsor-results/routes';
 import { sponsorsDomain } from './sponsors/routes';
 
 export const domains: Domain[] = [
@@ -35,6 +36,7 @@ export const domains: Domain[] = [
   bookingsDomain,
   speakersDomain,
   sponsorsDomain,
+  sponsorResultsDomain,
   enquiriesDomain,
   leadsDomain,
   newsDomain,

@@ -28,6 +28,7 @@ export const links = {
   speaker: (id: string) => `/speakers/${id}` as const,
   sponsor: (id: string) => `/sponsors/${id}` as const,
   sponsorWorkspace: (id: string) => `/sponsors/${id}/leads` as const,
+  enquiry: (id: string) => `/console/enquiries/${id}` as const,
   poll: (id: string) => `/polls/${id}` as const,
   chat: (connectionId: string) => `/chat/${connectionId}` as const,
   eventConsole: (eventId: string) => `/console/events/${eventId}` as const,

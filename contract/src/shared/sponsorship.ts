@@ -83,3 +83,10 @@ export const COUNTING_RULES = [
   "A sponsor's own representatives are never counted, and no count says who looked.",
   'Leads are people who shared their contact and have not withdrawn it or deleted their account.',
 ];
+
+/** How a chart's periods are named: `by day`, or `per 3 days`. */
+export function perPeriod(days: number): string {
+  return days === 1 ? 'by day' : `per ${days} days`;
+}
+
+export const LEAD_SOURCES = { page: 'Sponsor page', booth: 'Booth code', scan: 'Credential scan' } as const;
