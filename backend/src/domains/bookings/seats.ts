@@ -1,0 +1,124 @@
+import { dayAndTime } from '@event-companion/contract/shared/local-time';
+import { links } from '@event-companion/contract/shared/links';
+import { and, eq, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../core/columns';
+import type { Context } from '../../core/context';
+import { only, prepared } from '../../core/database';
+import { WaitingList } from '../../core/waiting-list';
+import { zoneOf } from '../../core/zones';
+import type { EventRow } from '../events/tables';
+import { notify } from '../notifications/public';
+import { announceSeats, countSeats, seatsLeft } from '../sessions/public';
+import type { SessionRow } from '../sessions/tables';
+import { commitmentsDuring } from './clashes';
+import { sessionRows } from './locks';
+import { type BookingRow, bookings, sessionWaitlist } from './tables';
+
+export const waitingList = new WaitingList(sessionWaitlist);
+
+/** Only the people concerned read their own agenda again. Everyone else just gets the new seat count. */
+export function markAgendasStale(context: Context, eventId: string, userIds: string[]): void {
+  context.markStale(userIds, '/me/agenda', `/events/${eventId}/bookings/mine`);
+}
+
+/** Why nobody can get a seat in this session, if there is a reason other than its size or the time. */
+export function whyNotBookable(event: EventRow, session: SessionRow): string | undefined {
+  if (event.status !== 'published') return 'This event is not taking reservations.';
+  if (session.cancelled) return 'This session is cancelled.';
+  return session.isBreak ? 'A break needs no reservation.' : undefined;
+}
+
+const insertBooking = prepared('insert_booking', (db) =>
+  db
+    .insert(bookings)
+    .values({
+      eventId: sql.placeholder('eventId'),
+      sessionId: sql.placeholder('sessionId'),
+      userId: sql.placeholder('userId'),
+      createdAt: sql.placeholder('now'),
+    })
+    .returning(),
+);
+
+/** The caller holds the person's lock and the session's, and has checked for room and for clashes. */
+export async function giveSeat(context: Context, session: SessionRow, userId: string): Promise<BookingRow> {
+  const { id: sessionId, eventId } = session;
+  const rows = await insertBooking(context.db).execute({ eventId, sessionId, userId, now: context.now });
+  await countSeats(context, eventId, [sessionId], 1);
+  markAgendasStale(context, eventId, [userId]);
+  return only(rows);
+}
+
+/** Cancels those of one person's bookings that are still reserved. The caller holds `lockSeating` and then moves up. */
+export async function freeSeats(context: Context, eventId: string, userId: string, ids: string[]): Promise<void> {
+  const freed = await context.db
+    .update(bookings)
+    .set({ status: 'cancelled' })
+    .where(and(isAnyOf(bookings.id, ids), eq(bookings.status, 'reserved')))
+    .returning();
+  const sessionIds = freed.map((booking) => booking.sessionId);
+  if (sessionIds.length > 0) await countSeats(context, eventId, sessionIds, -1);
+  markAgendasStale(context, eventId, [userId]);
+}
+
+/** Tells everyone how long these sessions' lists now are, and the people on them that their position may have changed. */
+export async function announceLines(context: Context, eventId: string, sessionIds: string[]): Promise<void> {
+  announceSeats(context, eventId, sessionIds);
+  const waiters = await context.db
+    .select({ userId: sessionWaitlist.userId })
+    .from(sessionWaitlist)
+    .where(isAnyOf(sessionWaitlist.subjectId, sessionIds));
+  markAgendasStale(
+    context,
+    eventId,
+    waiters.map((waiter) => waiter.userId),
+  );
+}
+
+export async function leaveLines(
+  context: Context,
+  eventId: string,
+  userId: string,
+  sessionIds: string[],
+): Promise<void> {
+  const left = await waitingList.remove(
+    context,
+    and(eq(sessionWaitlist.userId, userId), isAnyOf(sessionWaitlist.subjectId, sessionIds)),
+  );
+  if (left.length === 0) return;
+  markAgendasStale(context, eventId, [userId]);
+  await announceLines(
+    context,
+    eventId,
+    left.map((place) => place.subjectId),
+  );
+}
+
+/** Gives free seats to the people who wait for them. Someone with a clash is passed over and keeps their place. */
+export async function moveUp(context: Context, event: EventRow, sessionIds: string[]): Promise<void> {
+  for (const session of await sessionRows(context, sessionIds)) {
+    if (whyNotBookable(event, session) || context.now >= session.endsAt) continue;
+    const { admitted, affectedIds } = await waitingList.moveUp(
+      context,
+      session.id,
+      seatsLeft(session),
+      async ({ userId }) => {
+        const { own, clashes } = await commitmentsDuring(context, userId, session);
+        if (own) return 'dropped';
+        if (clashes.length > 0) return 'skipped';
+        await giveSeat(context, session, userId);
+        return 'admitted';
+      },
+    );
+    markAgendasStale(context, event.id, affectedIds);
+    await notify(
+      context,
+      admitted.map((place) => place.userId),
+      {
+        title: 'You have a seat',
+        body: `A seat came free in ${session.title} (${dayAndTime(session.startsAt, zoneOf(event))}), and it is yours.`,
+        target: links.session(session.id),
+      },
+    );
+  }
+}
