@@ -48,6 +48,7 @@ export class Person {
     const json = input.body !== undefined && !input.file;
     const response = await fetch(`${this.server.url}${API_PREFIX}${pathOf(route, input.params)}?${search}`, {
       method: route.split(' ')[0],
+      redirect: 'manual',
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...(json && { 'content-type': 'application/json' }),

@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { diskStore } from '../src/adapters/disk-store';
 import { type AppOptions, buildApp } from '../src/build-app';
 import type { Database } from '../src/core/database';
-import type { Dependencies } from '../src/core/services';
+import type { Dependencies, Settings } from '../src/core/services';
 import { isOwnHost } from '../src/local/host-check';
 import { LOCAL_ORGANIZER, standInIdentity } from '../src/local/stand-in-identity';
 import { openTestDatabase } from './databases';
@@ -26,7 +26,11 @@ export class TestServer {
   readonly mediaDir = mkdtempSync(join(tmpdir(), 'event-companion-media-'));
   #people = 0;
 
-  async start(overrides: Partial<Dependencies> = {}, options: AppOptions = {}): Promise<this> {
+  async start(
+    overrides: Partial<Dependencies> = {},
+    options: AppOptions = {},
+    settings: Partial<Settings> = {},
+  ): Promise<this> {
     const port = await freePort();
     this.url = `http://127.0.0.1:${port}`;
     this.database = overrides.database ?? (await openTestDatabase());
@@ -36,6 +40,7 @@ export class TestServer {
         chapterName: 'Project Leaders Chapter',
         publicUrl: this.url,
         organizerEmails: [LOCAL_ORGANIZER],
+        ...settings,
       },
       database: this.database,
       files: diskStore(this.mediaDir),

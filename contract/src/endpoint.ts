@@ -26,7 +26,7 @@ export interface Endpoint {
   /** The request is multipart with a `file` part of at most this many bytes; `body` describes its other fields. */
   uploadLimit?: number;
   /** Every JSON reply is parsed through this schema, so an undeclared field cannot leak. */
-  output: z.ZodType | 'file';
+  output: z.ZodType | 'file' | 'redirect';
   /** The status of a success. 200 unless given. */
   status?: 201;
 }

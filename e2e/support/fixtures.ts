@@ -9,6 +9,8 @@ export const LAPTOP = { width: 1280, height: 800 };
 export interface OpenOptions extends BrowserContextOptions {
   /** Another browser than the shared one, such as one started with a camera. */
   browser?: Browser;
+  /** One more origin that the page may visit, such as a sign-in provider. */
+  otherOrigin?: string;
 }
 
 /** Opens the app on a device of its own, signed in through the stand-in unless `person` is left out. */
@@ -32,7 +34,7 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 
 /**
  * Each test has the real server and an empty database. Pages start at the server's `now`, and their clocks run on.
- * A test fails if a page throws, or asks anything of a host but our server.
+ * A test fails if a page throws, breaks the content security policy, or asks anything of a host but our server.
  */
 export const test = base.extend<{ server: TestServer; open: Open }>({
   server: async ({}, use) => {
@@ -43,7 +45,7 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
   open: async ({ browser: shared, server }, use) => {
     const pages: Page[] = [];
     const faults: string[] = [];
-    await use(async (person, path = '/', { browser = shared, ...options } = {}) => {
+    await use(async (person, path = '/', { browser = shared, otherOrigin = server.url, ...options } = {}) => {
       // Installing the service worker fetches the whole app, so only tests that ask for it pay for that.
       const context = await browser.newContext({
         baseURL: server.url,
@@ -56,12 +58,13 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
         'request',
         (request) =>
           /^http/.test(request.url()) &&
-          !request.url().startsWith(server.url) &&
+          ![server.url, otherOrigin].some((origin) => request.url().startsWith(origin)) &&
           faults.push(`Asked for ${request.url()}`),
       );
       if (server.now) await context.clock.install({ time: server.now });
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.message));
+      page.on('console', (line) => /Content Security Policy/.test(line.text()) && faults.push(line.text()));
       pages.push(page);
       await page.goto(path);
       if (person) await signInAs(page, person.email);

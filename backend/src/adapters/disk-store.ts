@@ -16,8 +16,13 @@ export function diskStore(directory: string): FileStore {
   async function writeWhole(name: string, bytes: Buffer): Promise<void> {
     await mkdir(directory, { recursive: true, mode: 0o700 });
     const partial = pathOf(`${randomUUID()}.partial`);
-    await writeFile(partial, bytes, { flush: true });
-    await rename(partial, pathOf(name));
+    try {
+      await writeFile(partial, bytes, { flush: true });
+      await rename(partial, pathOf(name));
+    } finally {
+      // A full disk would otherwise stay full of unfinished files.
+      await rm(partial, { force: true });
+    }
   }
 
   return {

@@ -1,34 +1,41 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type { Database, Db } from '../core/database';
-import { MIGRATIONS_DIR } from '../core/package-paths';
+import { type Database, type Db, errorCode } from '../core/database';
+import { StartError } from '../core/start-error';
+import { checkBeforeMigrating, MIGRATIONS, type OpenOptions } from './migrations';
 
 const MIGRATION_LOCK = 4_270_001;
 const config = { casing: 'snake_case' } as const;
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect();
+async function migrateAlone(pool: pg.Pool, options: OpenOptions): Promise<void> {
+  const client = await (async () => pool.connect())().catch((error: Error) => {
+    const reason = error.message || errorCode(error);
+    throw new StartError(`PostgreSQL cannot be opened: ${reason}. Check DATABASE_URL or --database-url.`);
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    const db = drizzle(client);
+    await checkBeforeMigrating(db as unknown as Db, options);
+    if (options.migrate !== false) await migrate(db, MIGRATIONS);
   } finally {
     // Closing the connection gives the lock up.
     client.release(true);
   }
 }
 
-export async function openPostgres(url: string): Promise<Database & { pool: pg.Pool }> {
+export async function openPostgres(url: string, options: OpenOptions = {}): Promise<Database & { pool: pg.Pool }> {
   const pool = new pg.Pool({
     connectionString: url,
     max: 16,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
+    keepAlive: true,
   });
   // A dropped connection fails the query that uses it, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  await migrateAlone(pool);
+  await migrateAlone(pool, options);
 
   // One handle per connection, so that prepared queries are built once inside transactions too.
   const handles = new WeakMap<pg.PoolClient, Db>();

@@ -3,16 +3,15 @@ import { networkInterfaces, tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { diskStore } from '../adapters/disk-store';
-import { openEmbedded, openInMemory } from '../adapters/embedded-database';
-import { openPostgres } from '../adapters/postgres-database';
+import { openInMemory } from '../adapters/embedded-database';
 import { buildApp } from '../build-app';
-import type { Database } from '../core/database';
 import { WEB_BUILD_DIR } from '../core/package-paths';
 import type { Settings } from '../core/services';
 import { StartError } from '../core/start-error';
 import { isOwnHost } from '../local/host-check';
 import { LOCAL_ORGANIZER, standInIdentity } from '../local/stand-in-identity';
 import { listenUntilStopped } from './listen';
+import { mediaDirOf, openDatabase, signalsOf } from './storage';
 
 export interface LocalOptions {
   port: number;
@@ -38,11 +37,6 @@ function lanAddress(): string {
   return outward.address;
 }
 
-function openDatabase(options: LocalOptions, dataDir: string): Promise<Database> {
-  if (options.databaseUrl) return openPostgres(options.databaseUrl);
-  return options.memory ? openInMemory() : openEmbedded(dataDir);
-}
-
 export async function runLocal(options: LocalOptions): Promise<void> {
   const dataDir = options.memory ? throwawayDirectory() : resolve(options.dataDir ?? DEFAULT_DATA_DIR);
   if (options.lan && dataDir === resolve(DEFAULT_DATA_DIR)) {
@@ -58,11 +52,12 @@ export async function runLocal(options: LocalOptions): Promise<void> {
     organizerEmails: [LOCAL_ORGANIZER],
     phoneRegion: isSupportedCountry(region) ? region : undefined,
   };
-  const database = await openDatabase(options, dataDir);
-  const files = diskStore(join(dataDir, 'media'));
+  const storage = { dataDir, databaseUrl: options.databaseUrl };
+  const database = options.memory ? await openInMemory() : await openDatabase(storage, { mode: 'local' });
+  const files = diskStore(mediaDirOf(storage));
   const app = await buildApp(
     { settings, database, files, verifyIdentity: standInIdentity, clock: () => new Date() },
-    { webRoot: WEB_BUILD_DIR, acceptsHost: isOwnHost, logLevel: 'warn' },
+    { webRoot: WEB_BUILD_DIR, acceptsHost: isOwnHost, logLevel: 'warn', shareSignals: signalsOf(storage) },
   );
   await listenUntilStopped(app, database, options.lan ? '0.0.0.0' : '127.0.0.1', options.port);
   console.log(`Event Companion is running at ${settings.publicUrl}`);

@@ -33,6 +33,10 @@ export function errorCode(error: unknown): string | undefined {
   return errorCode(error.cause) ?? ('code' in error && typeof error.code === 'string' ? error.code : undefined);
 }
 
+export function rootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause instanceof Error ? rootCause(error.cause) : error;
+}
+
 export const UNIQUE_VIOLATION = '23505';
 export const DEADLOCK = '40P01';
 

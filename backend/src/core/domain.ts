@@ -4,7 +4,7 @@ import type { Socket } from 'socket.io';
 import type { UserRow } from '../domains/accounts/tables';
 import type { EventRow } from '../domains/events/tables';
 import type { Context } from './context';
-import type { FileReply, Repeated, Serialised } from './replies';
+import type { FileReply, RedirectReply, Repeated, Serialised } from './replies';
 import type { Services } from './services';
 
 export type Caller = UserRow & { tokenHash: string };
@@ -30,7 +30,9 @@ export interface Request<R extends Route> extends Context {
 
 export type Result<R extends Route> = Endpoints[R] extends { output: 'file' }
   ? FileReply
-  : Unparsed<R, 'output'> | Repeated<Unparsed<R, 'output'>> | Serialised<R>;
+  : Endpoints[R] extends { output: 'redirect' }
+    ? RedirectReply
+    : Unparsed<R, 'output'> | Repeated<Unparsed<R, 'output'>> | Serialised<R>;
 
 export type Handler<R extends Route> = (request: Request<R>) => Promise<Result<R>>;
 

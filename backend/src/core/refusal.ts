@@ -29,6 +29,10 @@ export function signedOut(): Refusal {
   return new Refusal(401, 'SIGNED_OUT', 'Please sign in again.');
 }
 
+export function signInFailed(message = 'Google sign-in could not be completed. Try again.'): Refusal {
+  return new Refusal(401, 'SIGN_IN_FAILED', message);
+}
+
 export function forbidden(message = 'You are not allowed to do that.'): Refusal {
   return new Refusal(403, 'FORBIDDEN', message);
 }

@@ -20,12 +20,18 @@ export class Serialised<R extends Route> {
 
   constructor(route: R, value: Unparsed<R, 'output'>) {
     const { output } = endpoints[route] as Endpoint;
-    if (output === 'file') throw new Error(`${route} does not answer with JSON.`);
+    if (typeof output === 'string') throw new Error(`${route} does not answer with JSON.`);
     this.route = route;
     this.json = Buffer.from(JSON.stringify(output.parse(value)));
     this.gzip = gzipSync(this.json);
     this.etag = `W/"${createHash('sha256').update(this.json).digest('base64url').slice(0, 22)}"`;
   }
+}
+
+export interface RedirectReply {
+  location: string;
+  /** A `Set-Cookie` value. */
+  cookie?: string;
 }
 
 export interface FileReply {

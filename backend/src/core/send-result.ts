@@ -1,7 +1,7 @@
 import type { Endpoint } from '@event-companion/contract';
 import { create as attachment } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { type FileReply, Repeated, Serialised } from './replies';
+import { type FileReply, type RedirectReply, Repeated, Serialised } from './replies';
 
 function sendFile(reply: FastifyReply, file: FileReply): FastifyReply {
   if (file.name) reply.header('content-disposition', attachment(file.name.replace(/[\p{Cc}/\\]/gu, ' ')));
@@ -12,6 +12,11 @@ function sendFile(reply: FastifyReply, file: FileReply): FastifyReply {
     .send(file.bytes);
 }
 
+function sendRedirect(reply: FastifyReply, { location, cookie }: RedirectReply): FastifyReply {
+  if (cookie) reply.header('set-cookie', cookie);
+  return reply.header('cache-control', 'no-store').redirect(location);
+}
+
 export function sendResult(
   request: FastifyRequest,
   reply: FastifyReply,
@@ -19,6 +24,7 @@ export function sendResult(
   result: unknown,
 ): FastifyReply {
   if (endpoint.output === 'file') return sendFile(reply, result as FileReply);
+  if (endpoint.output === 'redirect') return sendRedirect(reply, result as RedirectReply);
   if (result instanceof Serialised) {
     reply.headers({ etag: result.etag, 'cache-control': 'private, no-cache', vary: 'accept-encoding' });
     if (request.headers['if-none-match'] === result.etag) return reply.status(304).send();

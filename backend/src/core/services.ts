@@ -20,10 +20,19 @@ export interface Identity {
   /** Verified by the provider, in lower case. */
   email: string;
   name: string;
+  /** Ties a Google ID token to the sign-in that this server started. */
+  nonce?: string;
 }
 
 /** Checks an ID token. Throws a refusal if it is not good. */
 export type VerifyIdentity = (idToken: string) => Promise<Identity>;
+
+/** The provider's side of the authorization code flow. */
+export interface SignInProvider {
+  pageUrl(attempt: { callbackUrl: string; state: string; nonce: string; challenge: string }): string;
+  /** Resolves to the ID token, still unchecked. */
+  redeem(returned: { callbackUrl: string; code: string; verifier: string }): Promise<string>;
+}
 
 export interface FileStore {
   /** Resolves once the bytes are on disk. */
@@ -38,6 +47,8 @@ export interface Dependencies {
   database: Database;
   files: FileStore;
   verifyIdentity: VerifyIdentity;
+  /** The stand-in has none. */
+  signInProvider?: SignInProvider;
   clock: () => Date;
 }
 

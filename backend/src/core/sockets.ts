@@ -6,6 +6,9 @@ const COALESCE_MS = 400;
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const tokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
 
+/** Joins this process's sockets to those of other processes. Resolves to the function that parts them. */
+export type ShareSignals = (io: Server, report: (error: unknown) => void) => Promise<() => Promise<void>>;
+
 /** The sending side of Socket.IO. */
 export class Sockets {
   readonly io: Server;

@@ -14,7 +14,7 @@ export type Chapter = z.output<typeof chapter>;
 
 export const chapterEndpoints = {
   'GET /health': {
-    summary: 'Answers 200 once the server is ready',
+    summary: 'Answers 200 once the server is ready, and 503 while its database does not answer',
     access: 'public',
     output: z.object({ status: z.literal('ok') }),
   },

@@ -7,6 +7,7 @@ import { Loaded } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { useChapter } from '@/hooks/use-account';
 import { colors, radius, space } from '@/styles/tokens';
+import { GoogleSignIn } from './google-sign-in';
 import { StandInSignIn } from './stand-in-sign-in';
 
 export function SignInScreen(): ReactNode {
@@ -31,7 +32,7 @@ export function SignInScreen(): ReactNode {
         <Text centered color={colors.muted}>
           Register for events, carry your credential and plan your day.
         </Text>
-        <Loaded query={chapter}>{() => <StandInSignIn />}</Loaded>
+        <Loaded query={chapter}>{({ signIn }) => (signIn === 'google' ? <GoogleSignIn /> : <StandInSignIn />)}</Loaded>
       </Column>
     </ScrollView>
   );

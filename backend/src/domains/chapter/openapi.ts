@@ -18,12 +18,15 @@ function requestBody({ body, uploadLimit }: Endpoint): object | undefined {
   return { required: true, content: { 'multipart/form-data': { schema: form } } };
 }
 
+function success({ output, status }: Endpoint): object {
+  if (output === 'redirect') return { 302: { description: 'A redirect' } };
+  const content =
+    output === 'file' ? { '*/*': { schema: BINARY } } : { 'application/json': { schema: schemaOf(output, 'output') } };
+  return { [status ?? 200]: { description: 'Success', content } };
+}
+
 function operation(path: string, endpoint: Endpoint): object {
   const query = endpoint.query && schemaOf(endpoint.query, 'input');
-  const success =
-    endpoint.output === 'file'
-      ? { '*/*': { schema: BINARY } }
-      : { 'application/json': { schema: schemaOf(endpoint.output, 'output') } };
   return {
     summary: endpoint.summary,
     description: `Access: ${endpoint.access}.`,
@@ -44,7 +47,7 @@ function operation(path: string, endpoint: Endpoint): object {
     ],
     requestBody: requestBody(endpoint),
     responses: {
-      [endpoint.status ?? 200]: { description: 'Success', content: success },
+      ...success(endpoint),
       default: { $ref: '#/components/responses/refusal' },
     },
   };

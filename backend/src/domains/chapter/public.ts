@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Chapter } from '@event-companion/contract';
 import { type Db, only } from '../../core/database';
 import type { Settings } from '../../core/services';
-import { StartError } from '../../core/start-error';
+import { wrongMode } from '../../core/start-error';
 import { chapter } from './tables';
 
 /** Marks a new database local or live and gives it its signing key. A database of the other kind is refused. */
@@ -13,11 +13,7 @@ export async function openChapter(db: Db, mode: Settings['mode']): Promise<{ sig
     .onConflictDoNothing();
   const stored = only(await db.select().from(chapter));
   if (stored.mode === mode) return { signingKey: Buffer.from(stored.signingKey, 'base64') };
-  throw new StartError(
-    mode === 'local'
-      ? 'This database belongs to a live chapter, so `local` and its stand-in sign-in will not open it. Use `serve`.'
-      : 'This database was made by `local`, where anyone can be an organizer, so `serve` will not open it. Use a new one.',
-  );
+  throw wrongMode(mode);
 }
 
 /** What a person agrees to on registering. Each registration stores the wording it was given. */
