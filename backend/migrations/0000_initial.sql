@@ -59,6 +59,12 @@ CREATE TABLE "chapter" (
 	"signing_key" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea"
+);
+--> statement-breakpoint
 CREATE TABLE "scans" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "scans_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"event_id" uuid NOT NULL,
@@ -197,6 +203,11 @@ CREATE TABLE "sessions" (
 	"imported" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "spent_sign_ins" (
+	"key" text PRIMARY KEY NOT NULL,
+	"spent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "questions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -333,6 +344,7 @@ CREATE INDEX "sessions_event_id_starts_at_index" ON "sessions" USING btree ("eve
 CREATE INDEX "limited_sessions" ON "sessions" USING btree ("event_id") WHERE seats is not null;--> statement-breakpoint
 CREATE INDEX "sponsored_sessions" ON "sessions" USING btree ("event_id") WHERE sponsor_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_source" ON "sessions" USING btree ("event_id","source_id");--> statement-breakpoint
+CREATE INDEX "spent_sign_ins_spent_at_index" ON "spent_sign_ins" USING btree ("spent_at");--> statement-breakpoint
 CREATE INDEX "questions_session_id_created_at_id_index" ON "questions" USING btree ("session_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_user_id_index" ON "questions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "speakers_event_id_index" ON "speakers" USING btree ("event_id");--> statement-breakpoint

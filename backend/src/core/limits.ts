@@ -1,7 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './refusal';
 
-/** Allowances are per person, never per address: a whole venue shares one address. */
+/** Allowances are per person, never per address: a whole venue shares one address. Each process counts for itself. */
 const TIERS = {
   /** Wrong short codes. */
   guess: { points: 20, duration: 600 },
@@ -23,6 +24,7 @@ export class Limits {
   readonly #limiters = Object.fromEntries(
     Object.entries(TIERS).map(([tier, options]) => [tier, new RateLimiterMemory(options)]),
   ) as Record<Tier, RateLimiterMemory>;
+  readonly #lastMiss = new LRUCache<string, string>({ max: 10_000, ttl: 30_000 });
 
   /** Uses one of the person's tries, or refuses with 429. */
   async spend(tier: Tier, userId: string): Promise<void> {
@@ -31,11 +33,27 @@ export class Limits {
     });
   }
 
-  /** Looks a typed code up. Only misses count against the person, so a busy door is never slowed. */
-  async guess<Found>(userId: string, lookUp: () => Promise<Found | undefined>): Promise<Found | undefined> {
-    await this.spend('guess', userId);
-    const found = await lookUp();
-    if (found !== undefined) await this.#limiters.guess.reward(userId);
-    return found;
+  /**
+   * Looks a typed code up. Only misses count against the person, so a busy door is never slowed. The scan screen tries
+   * one code as a room and then as a person, so the code that last missed costs nothing more, and is forgiven if found.
+   */
+  async guess<Found>(
+    userId: string,
+    code: string,
+    lookUp: () => Promise<Found | undefined>,
+  ): Promise<Found | undefined> {
+    const paidFor = this.#lastMiss.get(userId) === code;
+    this.#lastMiss.delete(userId);
+    // Paying first keeps guesses sent all at once within the allowance.
+    if (!paidFor) await this.spend('guess', userId);
+    let missed = false;
+    try {
+      const found = await lookUp();
+      missed = found === undefined;
+      return found;
+    } finally {
+      if (!missed) await this.#limiters.guess.reward(userId);
+      else if (!paidFor) this.#lastMiss.set(userId, code);
+    }
   }
 }

@@ -44,7 +44,7 @@ export async function sessionIdOfCode(
     const signed = services.signer.verify('room', text);
     return signed && (!eventId || signed.eventId === eventId.toLowerCase()) ? signed.id : undefined;
   }
-  return services.limits.guess(userId, async () => {
+  return services.limits.guess(userId, read.code, async () => {
     const candidates = await db
       .select({ id: sessions.id })
       .from(sessions)

@@ -60,7 +60,7 @@ export async function checkIn(request: CheckInRequest): Promise<CheckedIn> {
   };
   if (!scan.holder || !('shortCode' in scan.holder)) return checkedIn(await recordScan(request, scan), event);
 
-  const answer = await services.limits.guess(user.id, async () => {
+  const answer = await services.limits.guess(user.id, scan.holder.shortCode, async () => {
     const tried = await recordScan(request, scan);
     return tried.outcome === 'unknown' ? undefined : tried;
   });

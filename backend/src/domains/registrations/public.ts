@@ -76,7 +76,8 @@ export async function findByCode(
         .where(and(eq(registrations.eventId, eventId), isActive, condition))
     )[0];
   const read = readCode(text);
-  if (read.kind === 'short') return services.limits.guess(askerId, () => find(eq(registrations.shortCode, read.code)));
+  if (read.kind === 'short')
+    return services.limits.guess(askerId, read.code, () => find(eq(registrations.shortCode, read.code)));
   const signed = services.signer.verify('credential', text);
   return signed && find(and(eq(registrations.id, signed.id), eq(registrations.codeVersion, signed.version)));
 }
