@@ -12,6 +12,8 @@ export type * from './domains/notifications';
 export type * from './domains/door';
 export type * from './domains/attendees';
 export type * from './domains/sessions';
+export { sessionFields } from './domains/sessions';
+export { speakerFields } from './domains/speakers';
 export type * from './domains/bookings';
 export type * from './domains/speakers';
 export type * from './domains/sponsors';

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { EndpointMap } from '../endpoint';
 import { clearable, freeText, id, instant, listOf, requiredText, timeInput, wholeNumber } from '../fields';
+import { importBody, importQuery, importResult } from '../imports';
+import { MAX_IMPORT_BYTES } from '../shared/tables';
 
 export const sessionSummary = z.object({
   id,
@@ -58,6 +60,24 @@ const sessionImpact = z.object({
 });
 export type SessionImpact = z.output<typeof sessionImpact>;
 
+const programmeImportBody = importBody.extend({
+  /** How to read 03/04/2027. Needed only when no date in the file settles it. */
+  dateOrder: z.enum(['day-first', 'month-first'], 'Choose day-first or month-first.').optional(),
+  /** Whether sessions from earlier imports that this file lacks are cancelled. True unless given. */
+  cancelMissing: z.union([z.boolean(), z.stringbool()], 'Use true or false.').optional(),
+});
+export type ProgrammeImportAnswers = Omit<z.output<typeof programmeImportBody>, 'mapping'>;
+
+const programmeImport = importResult.extend({
+  /** Set when the file's dates can be read two ways. */
+  dateQuestion: z.object({ example: z.string(), dayFirst: z.string(), monthFirst: z.string() }).nullable(),
+  /** Sessions from earlier imports that the file lacks. */
+  missing: z.int(),
+  newSpeakers: z.int(),
+  ...sessionImpact.omit({ affected: true }).shape,
+});
+export type ProgrammeImport = z.output<typeof programmeImport>;
+
 export const sessionEndpoints = {
   'GET /events/:id/sessions': {
     summary: 'Every session in full, earliest first. Answers 304 when unchanged',
@@ -91,6 +111,24 @@ export const sessionEndpoints = {
     access: 'organizer',
     body: sessionFields,
     output: sessionImpact,
+  },
+  'POST /events/:id/sessions/import': {
+    summary: 'Imports a programme, or its next revision, from CSV, XLSX or a frab/pretalx schedule in XML or JSON',
+    access: 'organizer',
+    uploadLimit: MAX_IMPORT_BYTES,
+    query: importQuery,
+    body: programmeImportBody,
+    output: programmeImport,
+  },
+  'GET /events/:id/sessions.csv': {
+    summary: 'The programme as CSV that imports back',
+    access: 'organizer',
+    output: 'file',
+  },
+  'GET /events/:id/sessions.xlsx': {
+    summary: 'The programme as a workbook that imports back',
+    access: 'organizer',
+    output: 'file',
   },
   'GET /sessions/:id': { summary: 'One session', access: 'member', output: session },
   'PATCH /sessions/:id': {

@@ -1,5 +1,7 @@
 import { type Domain, handle } from '../../core/domain';
 import { wholeList } from '../../core/paging';
+import { exportProgramme } from './export-programme';
+import { importProgramme } from './import';
 import { presentSession, readFullSessions, readProgramme } from './programme';
 import { changeSession, createSession, impactOf, readSession } from './save-session';
 import { readSeatCounts } from './seat-counts';
@@ -19,6 +21,9 @@ export const sessionsDomain: Domain = {
     handle('GET /events/:id/seats', async (request) => wholeList(await readSeatCounts(request, request.event.id))),
     handle('POST /events/:id/sessions', createSession),
     handle('POST /events/:id/sessions/check', (request) => impactOf(request), savesNothing),
+    handle('POST /events/:id/sessions/import', importProgramme, { inTransaction: false }),
+    handle('GET /events/:id/sessions.csv', (request) => exportProgramme(request, request.event, 'csv')),
+    handle('GET /events/:id/sessions.xlsx', (request) => exportProgramme(request, request.event, 'xlsx')),
     handle('GET /sessions/:id', async (request) => presentSession(await readSession(request, request.params.id))),
     handle('PATCH /sessions/:id', changeSession),
     handle(

@@ -124,7 +124,6 @@ export async function changeSession(request: Request<'PATCH /sessions/:id'>): Pr
       { before, after },
     ]);
   }
-  request.markStale(`event:${event.id}`, `/sessions/${params.id}`);
   return presentSession(await readSession(request, params.id));
 }
 

@@ -3,6 +3,7 @@ import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import type { Services } from '../../core/services';
+import { sessionWaitlist } from '../bookings/tables';
 import { type SessionRow, sessions } from './tables';
 
 export function seatsLeft({ seats, seatsTaken }: Pick<SessionRow, 'seats' | 'seatsTaken'>): number | null {
@@ -11,7 +12,7 @@ export function seatsLeft({ seats, seatsTaken }: Pick<SessionRow, 'seats' | 'sea
 
 /** The counts of an event's sessions that have a seat limit. */
 export async function readSeatCounts({ db }: Context, eventId: string, among?: SQL): Promise<SeatCount[]> {
-  const waiting = sql<number>`0`;
+  const waiting = sql<number>`(select count(*)::int from ${sessionWaitlist} w where w.subject_id = ${sessions}.id)`;
   const rows = await db
     .select({ sessionId: sessions.id, seats: sessions.seats, seatsTaken: sessions.seatsTaken, waiting })
     .from(sessions)
