@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
-import { PageFrame } from '@/components/ui/page-frame';
+import { PageFrame, PageViewport } from '@/components/ui/page-frame';
 import { NotLoaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { Loadable } from '@/hooks/use-api';
@@ -57,6 +57,7 @@ export function Screen({
 }: Props): ReactNode {
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  const view = useRef<View>(null);
   const underTabBar = !wide && tabBar && !footer && kind !== 'gate';
   const bottomEdge = Math.max(insets.bottom, space.lg);
   const centred: ViewStyle = {
@@ -83,13 +84,17 @@ export function Screen({
         </Column>
       ) : null}
       <PageFrame value={frame}>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[frame, styles.content]}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <PageViewport value={{ view, hiddenBelow: underTabBar ? bottomEdge + layout.tabBar : 0 }}>
+          <View ref={view} collapsable={false} style={styles.fill}>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[frame, styles.content]}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </PageViewport>
       </PageFrame>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomEdge }]}>
