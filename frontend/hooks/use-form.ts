@@ -11,6 +11,8 @@ export interface FieldState<Value> {
 export interface Form<Values> {
   values: Values;
   dirty: boolean;
+  /** The values that differ from the first ones. Sending only these keeps what someone else changed meanwhile. */
+  changes: Partial<Values>;
   set: (changes: Partial<Values>) => void;
   field: <Name extends keyof Values & string>(name: Name) => FieldState<Values[Name]>;
 }
@@ -20,9 +22,13 @@ export function useForm<Values extends object>(initial: Values, refusal: ApiErro
   const [start] = useState(initial);
   const [values, setValues] = useState(initial);
   const set = (changes: Partial<Values>): void => setValues((current) => ({ ...current, ...changes }));
+  const changed = (Object.keys(values) as (keyof Values)[]).filter(
+    (name) => JSON.stringify(values[name]) !== JSON.stringify(start[name]),
+  );
   return {
     values,
-    dirty: JSON.stringify(values) !== JSON.stringify(start),
+    changes: Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>,
+    dirty: changed.length > 0,
     set,
     field: (name) => ({
       value: values[name],

@@ -31,6 +31,10 @@ export const links = {
   enquiry: (id: string) => `/console/enquiries/${id}` as const,
   poll: (id: string) => `/polls/${id}` as const,
   chat: (connectionId: string) => `/chat/${connectionId}` as const,
+  editSpeaker: (id: string) => `/speakers/${id}/edit` as const,
+  editSession: (eventId: string, id: string) => `/console/events/${eventId}/sessions/${id}` as const,
+  /** `copyOf` is a session to start from. */
+  newSession: (eventId: string, copyOf = '') => `/console/events/${eventId}/sessions/new?copy=${copyOf}` as const,
   eventConsole: (eventId: string) => `/console/events/${eventId}` as const,
 };
 

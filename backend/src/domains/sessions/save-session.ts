@@ -8,6 +8,7 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { conflict, invalid } from '../../core/refusal';
 import { toInstant, zoneOf } from '../../core/zones';
+import { afterSessionsChanged, lockProgramme } from '../bookings/public';
 import type { EventRow } from '../events/tables';
 import { registrantIds } from '../notifications/public';
 import { speakers } from '../speakers/tables';
@@ -109,6 +110,7 @@ export async function readSession(context: Context, id: string): Promise<Session
 
 export async function changeSession(request: Request<'PATCH /sessions/:id'>): Promise<Result<'PATCH /sessions/:id'>> {
   const { db, event, params, now } = request;
+  await lockProgramme(request, event.id);
   await reviseProgramme(request, event.id);
   await lockSessions(request, [params.id]);
   const before = await readSession(request, params.id);
@@ -124,6 +126,7 @@ export async function changeSession(request: Request<'PATCH /sessions/:id'>): Pr
       { before, after },
     ]);
   }
+  await afterSessionsChanged(request, event.id);
   return presentSession(await readSession(request, params.id));
 }
 

@@ -4,6 +4,7 @@ import { inBatches, isAnyOf } from '../../../core/columns';
 import type { Context } from '../../../core/context';
 import type { Request } from '../../../core/domain';
 import { zoneOf } from '../../../core/zones';
+import { afterSessionsChanged, lockProgramme } from '../../bookings/public';
 import { registrantIds } from '../../notifications/public';
 import { ImportedSpeakers } from '../../speakers/public';
 import { readProgramme, readSessions } from '../programme';
@@ -63,6 +64,7 @@ async function run(request: ImportRequest, file: ProgrammeFile, apply: boolean):
   const { db, event, body } = request;
   const ofEvent = eq(sessions.eventId, event.id);
   if (apply) {
+    await lockProgramme(request, event.id);
     await reviseProgramme(request, event.id);
     await lockSessions(
       request,
@@ -82,6 +84,7 @@ async function run(request: ImportRequest, file: ProgrammeFile, apply: boolean):
     await speakers.save(request);
     for (const batch of inBatches(steps.filter(needsWriting), 300)) await writeSteps(request, batch);
     await tellRegistrants(request, event, programme, news);
+    await afterSessionsChanged(request, event.id);
   }
 
   const zone = zoneOf(event);

@@ -19,8 +19,11 @@ export type Part = (typeof PARTS)[number];
 /** A short fingerprint of each part that a session or an entry has. `name` is the title in any letter case. */
 export type Digests = Partial<Record<Part | 'name', string>>;
 
+/** Characters that a workbook cannot hold. */
+const UNWRITABLE = /(?![\t\n])[\p{Cc}\p{Noncharacter_Code_Point}\ufffd]/gu;
+
 export const digest = (value: string): string =>
-  value && createHash('sha1').update(value).digest('base64url').slice(0, 11);
+  value && createHash('sha1').update(value.replace(UNWRITABLE, '').trim()).digest('base64url').slice(0, 11);
 
 export const nameKey = (name: string): string => oneLine(name).toLowerCase();
 
