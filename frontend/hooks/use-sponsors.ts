@@ -1,4 +1,4 @@
-import type { Body, Sponsor, SponsorPackage, SponsorPage } from '@event-companion/contract';
+import type { Body, LogoLook, Sponsor, SponsorPackage, SponsorPage } from '@event-companion/contract';
 import { api } from '@/services/api';
 import { updateReply } from '@/services/query-client';
 import { type Action, type ApiAction, type Loadable, useAction, useApiAction, useApiQuery } from './use-api';
@@ -17,14 +17,14 @@ export function useSponsor(id: string): Loadable<SponsorPage> {
   return query;
 }
 
-export type SponsorFields = Body<'POST /events/:id/sponsors'>;
+export type SponsorFields = Body<'PATCH /sponsors/:id'>;
 
 /** Adds a sponsor to the event, or changes the one with this id. */
 export function useSaveSponsor(eventId: string, id: string | undefined): Action<SponsorFields, SponsorPage> {
   const save = (body: SponsorFields): Promise<SponsorPage> =>
     id
       ? api('PATCH /sponsors/:id', { params: { id }, body })
-      : api('POST /events/:id/sponsors', { params: { id: eventId }, body });
+      : api('POST /events/:id/sponsors', { params: { id: eventId }, body: body as Body<'POST /events/:id/sponsors'> });
   return useAction(save, {
     errors: 'inline',
     refresh: listsOf(eventId),
@@ -65,4 +65,12 @@ export function usePlacementSwitch(eventId: string): {
     setting: useApiQuery('GET /events/:id/placements', target),
     turn: (on) => void run({ ...target, body: { on } }),
   };
+}
+
+/** How an uploaded logo will be shown, for the preview of a page that is not saved yet. */
+export function useLogoLook(url: string | null): LogoLook | null {
+  return (
+    useApiQuery('GET /logo-look', { query: { url: url ?? '' } }, { enabled: url !== null, staleTime: Infinity }).data ??
+    null
+  );
 }

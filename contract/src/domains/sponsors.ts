@@ -115,6 +115,12 @@ export const sponsorEndpoints = {
     output: sponsorPage,
   },
   'DELETE /sponsors/:id': { summary: 'Removes a sponsor with its leads and counts', access: 'organizer', output: done },
+  'GET /logo-look': {
+    summary: 'How an uploaded picture would be shown as a logo',
+    access: 'member',
+    query: z.object({ url: mediaUrl }),
+    output: logoLook,
+  },
   'GET /events/:id/sponsor-packages': {
     summary: 'The packages on offer, with the places left',
     access: 'member',

@@ -1,11 +1,12 @@
 import { isAnyOf } from '../../core/columns';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { wholeList } from '../../core/paging';
+import { measureLogo } from './logo-look';
 import { listPackages, removePackage, savePackage } from './packages';
 import { placementsAreOn, switchPlacements } from './placements';
 import { presentPage } from './present-page';
 import { loadSponsor, sponsorsOf } from './public';
-import { changeSponsor, createSponsor, removeSponsor } from './save-sponsor';
+import { changeSponsor, createSponsor, readPicture, removeSponsor } from './save-sponsor';
 import { sponsorReps, sponsors } from './tables';
 
 async function listSponsors(request: Request<'GET /events/:id/sponsors'>): Promise<Result<'GET /events/:id/sponsors'>> {
@@ -40,6 +41,7 @@ export const sponsorsDomain: Domain = {
     ),
     handle('PATCH /sponsors/:id', changeSponsor),
     handle('DELETE /sponsors/:id', removeSponsor),
+    handle('GET /logo-look', async (request) => measureLogo(await readPicture(request, request.query.url, 'url'))),
     handle('GET /events/:id/sponsor-packages', (request) => listPackages(request, request.event.id)),
     handle('PUT /events/:id/sponsor-packages', savePackage),
     handle('DELETE /events/:id/sponsor-packages', removePackage),

@@ -14,7 +14,7 @@ import { type SponsorRow, sponsorReps, sponsors } from './tables';
 
 type Changes = Parsed<'PATCH /sponsors/:id', 'body'>;
 
-async function readPicture(context: Context, url: string, field: string): Promise<Buffer> {
+export async function readPicture(context: Context, url: string, field: string): Promise<Buffer> {
   const upload = await findMedia(context, url);
   const bytes = upload?.width ? await context.services.files.read(upload.name) : undefined;
   if (!bytes) throw invalid({ [field]: 'Upload a picture first.' });

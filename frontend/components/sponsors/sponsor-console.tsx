@@ -1,0 +1,76 @@
+import type { Event } from '@event-companion/contract';
+import { links } from '@event-companion/contract/shared/links';
+import { SEEN_RULE, TIER_NAMES, TIERS } from '@event-companion/contract/shared/sponsorship';
+import type { ReactNode } from 'react';
+import { CheckField } from '@/components/form/check-field';
+import { Screen } from '@/components/shell/screen';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/layout';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
+import { Empty, Loaded } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/text';
+import { useSponsorComparison } from '@/hooks/use-sponsor-results';
+import { usePackages, usePlacementSwitch } from '@/hooks/use-sponsors';
+import { goTo } from '@/utils/navigate';
+import { ComparisonTable } from './comparison-table';
+import { placesText } from './package-card';
+
+export function SponsorConsole({ event }: { event: Event }): ReactNode {
+  const comparison = useSponsorComparison(event.id);
+  const packages = usePackages(event.id).data;
+  const { setting, turn } = usePlacementSwitch(event.id);
+  const here = `${links.eventConsole(event.id)}/sponsors`;
+  return (
+    <Screen title="Sponsors">
+      <Column gap="sm">
+        <Heading variant="label">{event.title}</Heading>
+        <Loaded query={comparison}>
+          {(sponsors) =>
+            sponsors.length === 0 ? (
+              <Empty
+                icon="ribbon-outline"
+                title="No sponsors yet"
+                message="Add one, or describe your packages and wait for enquiries."
+              />
+            ) : (
+              <>
+                <ComparisonTable sponsors={sponsors} />
+                <Text variant="secondary">{SEEN_RULE} Open a sponsor for its report, page and representatives.</Text>
+              </>
+            )
+          }
+        </Loaded>
+      </Column>
+      <Button icon="add" label="Add a sponsor" onPress={() => goTo(`${here}/new`)} />
+      {packages && (
+        <MenuGroup title="Packages">
+          {TIERS.map((tier) => {
+            const offered = packages.find((item) => item.tier === tier);
+            const places = offered && offered.placesLeft !== null ? ` · ${placesText(offered.placesLeft)}` : '';
+            return (
+              <MenuRow
+                key={tier}
+                icon="pricetag-outline"
+                title={TIER_NAMES[tier]}
+                subtitle={offered ? offered.price + places : 'Not offered'}
+                onPress={() => goTo(`${here}/package?tier=${tier}`)}
+              />
+            );
+          })}
+        </MenuGroup>
+      )}
+      {setting.data && (
+        <Card>
+          <CheckField
+            role="switch"
+            label="Show sponsor placements"
+            hint="On Event detail, Agenda and News. Turns are shared 8:4:2:1 from platinum to partner."
+            value={setting.data.on}
+            onChange={turn}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
