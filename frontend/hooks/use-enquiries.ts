@@ -22,7 +22,7 @@ export function useChangeEnquiry({ eventId }: Enquiry): ApiAction<'PATCH /enquir
   return useApiAction('PATCH /enquiries/:id', {
     errors: 'inline',
     refresh: [`/events/${eventId}/enquiries*`],
-    onSuccess: (enquiry, { params }) => updateReply('GET /enquiries/:id', { params }, () => enquiry),
+    onSuccess: (enquiry) => updateReply('GET /enquiries/:id', { params: { id: enquiry.id } }, () => enquiry),
   });
 }
 

@@ -31,7 +31,8 @@ export function useQualifyLead(sponsorId: string): ApiAction<'PATCH /sponsors/:i
   return useApiAction('PATCH /sponsors/:id/leads/:leadId', {
     errors: 'inline',
     refresh: [`/sponsors/${sponsorId}/leads`],
-    onSuccess: (lead, { params }) => updateReply('GET /sponsors/:id/leads/:leadId', { params }, () => lead),
+    onSuccess: (lead) =>
+      updateReply('GET /sponsors/:id/leads/:leadId', { params: { id: sponsorId, leadId: lead.id } }, () => lead),
   });
 }
 

@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
+import { ShareRequest } from '@/components/leads/share-request';
 import { usePollQueue } from '@/hooks/use-poll-queue';
 import { usePushDelivery } from '@/hooks/use-push-delivery';
 import { useLiveUpdates } from '@/hooks/use-server-link';
 import { useSessionReminders } from '@/hooks/use-session-reminders';
+import { useTouchDelivery } from '@/hooks/use-sponsor-results';
 import { prepareOfflineStart } from '@/services/offline-start';
 
 /** What runs for as long as someone is signed in. It loads after the first screen has drawn. */
@@ -11,6 +13,7 @@ export default function BackgroundWork(): ReactNode {
   usePushDelivery();
   useSessionReminders();
   usePollQueue();
+  useTouchDelivery();
   useEffect(prepareOfflineStart, []);
-  return null;
+  return <ShareRequest />;
 }
