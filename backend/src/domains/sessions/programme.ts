@@ -1,8 +1,10 @@
+import { endpoints } from '@event-companion/contract';
 import { asc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { inBatches } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only, prepared } from '../../core/database';
-import { Serialised } from '../../core/replies';
+import { Piece, Serialised } from '../../core/replies';
 import { events } from '../events/tables';
 import { speakers } from '../speakers/tables';
 import { seatsLeft } from './seat-counts';
@@ -28,6 +30,9 @@ export function presentSession(
   return { ...session, speakerIds: session.speakers.map(({ id }) => id), seatsLeft: seatsLeft(session) };
 }
 
+const SESSIONS_PER_PIECE = 50;
+const [LIST_START, LIST_END] = [new Piece('{"items":['), new Piece('],"nextCursor":null}')];
+
 /** One version of an event's programme. Each reply is serialised when first asked for. */
 class Programme {
   /** Their `seatsTaken` is out of date, since a booking does not make a new version. */
@@ -35,6 +40,7 @@ class Programme {
   #outline?: Serialised<'GET /events/:id/programme'>;
   #descriptions?: Serialised<'GET /events/:id/programme/descriptions'>;
   #full?: { taken: string; reply: Serialised<'GET /events/:id/sessions'> };
+  readonly #pieces: { taken: string; piece: Piece }[] = [];
 
   constructor(rows: SessionWithSpeakers[]) {
     this.sessions = rows;
@@ -63,10 +69,27 @@ class Programme {
   full(taken: string): Serialised<'GET /events/:id/sessions'> {
     if (this.#full?.taken !== taken) {
       const counts = JSON.parse(taken) as Record<string, number>;
-      const items = this.sessions.map((session) => presentSession({ ...session, seatsTaken: counts[session.id] ?? 0 }));
-      this.#full = { taken, reply: new Serialised('GET /events/:id/sessions', { items, nextCursor: null }) };
+      const pieces = inBatches(this.sessions, SESSIONS_PER_PIECE).map((batch, index) =>
+        this.#piece(batch, index, counts),
+      );
+      const reply = new Serialised('GET /events/:id/sessions', [LIST_START, ...pieces, LIST_END]);
+      this.#full = { taken, reply };
     }
     return this.#full.reply;
+  }
+
+  /** A booking has only its own session's piece serialised and compressed again. */
+  #piece(batch: SessionWithSpeakers[], index: number, counts: Record<string, number>): Piece {
+    const taken = batch.map(({ id }) => counts[id] ?? 0).join();
+    const known = this.#pieces[index];
+    if (known?.taken === taken) return known.piece;
+    const { items } = endpoints['GET /events/:id/sessions'].output.parse({
+      items: batch.map((session) => presentSession({ ...session, seatsTaken: counts[session.id] ?? 0 })),
+      nextCursor: null,
+    });
+    const piece = new Piece((index > 0 ? ',' : '') + JSON.stringify(items).slice(1, -1));
+    this.#pieces[index] = { taken, piece };
+    return piece;
   }
 }
 

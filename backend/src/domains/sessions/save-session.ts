@@ -101,6 +101,14 @@ export async function createSession(
   const session = await edited(request, blankSession(request.event));
   await request.db.insert(sessions).values(session);
   await linkSpeakers(request, session);
+  const onStage = await request.db
+    .select({ userId: speakers.userId })
+    .from(speakers)
+    .where(isAnyOf(speakers.id, request.body.speakerIds ?? []));
+  request.markStale(
+    onStage.flatMap(({ userId }) => userId ?? []),
+    '/me/agenda',
+  );
   return presentSession(session);
 }
 

@@ -114,6 +114,4 @@ export async function tellRegistrants(
     return { ...notice, userId, body: notice.body + (warning ?? '') };
   });
   await notifyEach(context, notices);
-  // Their apps may be showing My agenda or holding reminders, without following the event.
-  context.markStale([...effects.keys()], `/events/${event.id}/programme`, `/events/${event.id}/bookings/mine`);
 }

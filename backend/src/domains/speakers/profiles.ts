@@ -78,6 +78,7 @@ export function announceLinks(context: Context, userIds: (string | null | undefi
     userIds.flatMap((userId) => userId ?? []),
     '/me',
     '/me/registrations',
+    '/me/agenda',
   );
 }
 

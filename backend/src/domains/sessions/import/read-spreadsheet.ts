@@ -113,10 +113,18 @@ function readTimes(
 /** Semicolons and line breaks always part names. Commas and "and" do only between full names, unlike in "Díaz, Ana". */
 function speakerNames(cell: string, exported: boolean): string[] {
   const names = cell.split(/[;\n]/).map(oneLine).filter(Boolean);
-  if (exported || names.length !== 1) return names;
+  if (exported || /[;\n]/.test(cell)) return names;
   const parts = names.flatMap((name) => name.split(/,? (?:and|&|\/|\|) |[,、] ?/));
   const isFullName = (part: string): boolean => /\S \S|\p{Script=Han}{2}/u.test(part);
   return parts.every(isFullName) || parts.filter(isFullName).length > 1 ? parts.filter(Boolean) : names;
+}
+
+/** Digits for the seats field, which refuses whatever is left that is not a whole number. */
+function seatsOf(cell: string): string {
+  const text = cell.normalize('NFKC');
+  if (/^([-–—]|n\/?a|unlimited|no limit|∞)$/i.test(text)) return '';
+  if (/^[1-9]\d{0,2}[,.' ]\d{3}$/.test(text)) return text.replace(/\D/, '');
+  return /^\d+([.,]00?|([.,]\d+)?e\+?\d\d?)$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
 }
 
 function yesOrNo(cell: string, label: string): boolean {
@@ -172,10 +180,7 @@ export async function readSpreadsheet(
           room: oneLine(cells.room) || (mapped.has('room') && !isBreak ? '' : event.venue.slice(0, 160)),
           track: ifMapped('track', oneLine(cells.track)),
           description: ifMapped('description', exported ? cells.description : readableText(cells.description)),
-          seats: ifMapped(
-            'seats',
-            cells.seats.replace(/^(\d+)[.,]00?$/, '$1').replace(/^([1-9]\d{0,2})[,.' ](\d{3})$/, '$1$2'),
-          ),
+          seats: ifMapped('seats', seatsOf(cells.seats)),
           speakers: ifMapped(
             'speakers',
             speakerNames(cells.speakers, exported).map((name) => ({ name })),

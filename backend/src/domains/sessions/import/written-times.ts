@@ -60,7 +60,8 @@ function fromSerial(days: number): WrittenTime {
 }
 
 /** Parts a cell into its date and its time of day. Either may be missing. */
-export function splitTime(cell: string): WrittenTime {
+export function splitTime(written: string): WrittenTime {
+  const cell = written.normalize('NFKC');
   if (/^([3-7]\d{4}([.,]\d+)?|0[.,]\d{3,})$/.test(cell)) return fromSerial(Number(cell.replace(',', '.')));
   const match = cell.length <= 60 ? CLOCK.exec(cell) : null;
   if (!match) return { date: cell };

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import { queryClient } from '@/services/query-client';
+import { findSavedSession } from '@/services/saved-programmes';
+import { createEvent, hoursFromNow, openApp, organizer, person } from './support/app';
+
+jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openBrowserAsync: jest.fn() }));
+
+async function stage() {
+  const [event, olivia] = [await createEvent(), await organizer()];
+  const profile = { name: 'Ana Díaz', socials: [{ network: 'Blog', url: 'example.org/ana' }] };
+  const speaker = await olivia.call('POST /events/:id/speakers', { id: event.id }, profile);
+  const talk = { title: 'Keynote', room: 'Hall A', description: 'Why plans fail.', speakerIds: [speaker.id] };
+  const times = { startsAt: hoursFromNow(25), endsAt: hoursFromNow(26) };
+  return {
+    event,
+    speaker,
+    session: await olivia.call('POST /events/:id/sessions', { id: event.id }, { ...talk, ...times }),
+  };
+}
+
+test("an attendee opens a speaker's link and asks a question", async () => {
+  const { event, speaker } = await stage();
+  const bo = await person('Bo Berg');
+  await bo.call('POST /events/:id/registrations', { id: event.id }, { consent: true });
+  await openApp(`/speakers/${speaker.id}`, bo);
+  fireEvent.press(await screen.findByRole('button', { name: 'Blog' }));
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://example.org/ana');
+  fireEvent.press(screen.getByRole('button', { name: 'Ask a question' }));
+  fireEvent.changeText(screen.getByLabelText('Your question'), 'Why?');
+  fireEvent.press(screen.getByRole('button', { name: 'Send question' }));
+  expect(await screen.findByText('Bo Berg')).toBeTruthy();
+});
+
+test('once the programme is listed, a session that was never opened is on the device with its description', async () => {
+  const { event, session } = await stage();
+  const app = await openApp(`/console/events/${event.id}/sessions`, await organizer());
+  await screen.findByRole('button', { name: /^Edit Keynote/ });
+  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(`descriptions:${event.id}`));
+  app.unmount();
+  queryClient.clear();
+  expect(await findSavedSession(session.id)).toEqual({ eventId: event.id, description: 'Why plans fail.' });
+});
