@@ -1,5 +1,7 @@
+import { inArray } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../../testing';
+import { users } from '../../accounts/tables';
 import { inbox, Scene } from '../../sessions/tests/scene';
 
 const server = serverForFile();
@@ -68,7 +70,7 @@ test('a flood of questions is refused', async () => {
 test("deleted accounts leave the question anonymous and the speaker's page unlinked", async () => {
   const { ana, asker, profile, session } = await stage('ana4@example.org');
   await asker.ok('POST /sessions/:id/questions', { ...session, body: { text: 'Why?' } });
-  for (const person of [ana, asker]) await person.ok('DELETE /me');
+  await server.database.db.delete(users).where(inArray(users.id, [ana.id, asker.id]));
   expect((await server.organizer.ok('GET /sessions/:id/questions', session)).items).toMatchObject([
     { text: 'Why?', askerName: null },
   ]);
