@@ -11,7 +11,12 @@ interface Suite {
 }
 
 const suites: Suite[] = [
-  { name: 'Server on the embedded database', commands: ['npm test -w backend'], env: { TEST_ENGINE: 'embedded' } },
+  {
+    name: 'Server on the embedded database',
+    // The commands' tests choose their own engines, so they run in one pass only.
+    commands: [findPostgres() ? 'npm test -w backend -- --exclude "src/cli/**"' : 'npm test -w backend'],
+    env: { TEST_ENGINE: 'embedded' },
+  },
   {
     name: 'Server on PostgreSQL, with the race tests',
     commands: ['npm test -w backend'],

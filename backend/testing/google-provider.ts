@@ -9,9 +9,13 @@ export const FIRST_ORGANIZER = 'olivia@example.org';
 /** An OpenID provider on loopback in Google's place, and a live server that signs people in through it. */
 export class LiveChapter {
   readonly provider = new OAuth2Server();
-  readonly server = new TestServer();
+  readonly server: TestServer;
   /** Whose account the provider's page signs in. */
   account: Record<string, unknown> = {};
+
+  constructor(port?: number) {
+    this.server = Object.assign(new TestServer(), { port });
+  }
 
   async start(options: AppOptions = {}): Promise<this> {
     const { provider } = this;

@@ -18,6 +18,8 @@ export class TestServer {
   app!: FastifyInstance;
   database!: Database;
   url!: string;
+  /** A free one is found unless this is set. */
+  port: number | undefined;
   organizer!: Person;
   /** Someone who is not signed in. */
   stranger!: Person;
@@ -31,7 +33,7 @@ export class TestServer {
     options: AppOptions = {},
     settings: Partial<Settings> = {},
   ): Promise<this> {
-    const port = await freePort();
+    const port = this.port ?? (await freePort());
     this.url = `http://127.0.0.1:${port}`;
     this.database = overrides.database ?? (await openTestDatabase());
     const dependencies: Dependencies = {

@@ -103,7 +103,6 @@ async function loadTable(tx: Db, table: string, file: string): Promise<number> {
   return count;
 }
 
-/** Runs each `statement` that the query returns. */
 async function runAll(tx: Db, statements: { statement: string }[]): Promise<void> {
   for (const { statement } of statements) await tx.execute(sql.raw(statement));
 }
@@ -111,12 +110,14 @@ async function runAll(tx: Db, statements: { statement: string }[]): Promise<void
 const statementsOf = (migrations: MigrationMeta[]): { statement: string }[] =>
   migrations.flatMap((migration) => migration.sql.map((statement) => ({ statement })));
 
+/** In this order tables go before the sequences that they own. */
 const DROP_SCHEMA_OBJECTS = sql`
   select format('drop %s if exists public.%I cascade', case relkind when 'r' then 'table' else 'sequence' end, relname) as statement
   from pg_class where relnamespace = 'public'::regnamespace and relkind in ('r', 'S')
   union all
   select format('drop type if exists public.%I cascade', typname)
-  from pg_type where typnamespace = 'public'::regnamespace and typtype = 'e'`;
+  from pg_type where typnamespace = 'public'::regnamespace and typtype = 'e'
+  order by statement desc`;
 
 const foreignKeys = (change: SQL): SQL =>
   sql`select ${change} as statement from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;

@@ -93,8 +93,10 @@ export async function backUp(file: string, storage: Storage): Promise<string> {
 
 async function unpack(file: string, staging: string): Promise<Manifest> {
   try {
-    await tar.extract({
+    tar.extract({
       file,
+      // Otherwise it would go on writing after it has reported a damaged file.
+      sync: true,
       cwd: staging,
       strict: true,
       preserveOwner: false,

@@ -1,13 +1,17 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import * as tar from 'tar';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { TOMORROW, workspaceForFile } from '../../../testing/command';
 import { createDatabase, hasPostgres } from '../../../testing/databases';
 import { Person } from '../../../testing/person';
+import { MIGRATIONS } from '../../adapters/migrations';
 import { backUp, restore } from '../backup';
 import { openDatabase, type Storage } from '../storage';
+
+vi.mock('drizzle-orm/migrator', { spy: true });
 
 const workspace = workspaceForFile();
 const path = (name: string) => join(workspace.directory, name);
@@ -60,7 +64,10 @@ test.runIf(hasPostgres)(
   async () => {
     const storage = { dataDir: path('moved'), databaseUrl: await createDatabase() };
     const flags = ['--data-dir', storage.dataDir, '--database-url', storage.databaseUrl];
-    expect(await workspace.run(['restore', 'first.tgz', ...flags])).toMatchObject({ code: 0 });
+    expect(await workspace.run(['restore', 'first.tgz', ...flags])).toEqual({
+      code: 0,
+      output: expect.stringContaining('Restored'),
+    });
     await backUp(path('moved.tgz'), storage);
     expect(await contentsOf(path('moved.tgz'))).toEqual(await contentsOf(path('first.tgz')));
     expect(String((await contentsOf(path('moved.tgz')))['manifest.json'])).toContain(
@@ -110,4 +117,15 @@ test('restore overwrites only when asked, and never with a damaged or newer back
   await backUp(path('again.tgz'), storage);
   expect(await contentsOf(path('again.tgz'))).toEqual(await contentsOf(path('first.tgz')));
   expect(readdirSync(storage.dataDir).sort()).toEqual(['database', 'lock', 'media']);
+});
+
+test.runIf(hasPostgres)('a backup from an earlier release is loaded in its own shape, then migrated', async () => {
+  const later = { sql: ['alter table users rename name to full_name'], folderMillis: 9e12, hash: '', bps: true };
+  const migrations = [...readMigrationFiles(MIGRATIONS), later];
+  vi.mocked(readMigrationFiles).mockReturnValue(migrations);
+  const storage = { dataDir: path('upgraded'), databaseUrl: await createDatabase() };
+  await restore(path('first.tgz'), storage);
+  const database = await openDatabase(storage);
+  const { rows } = await database.db.execute(sql`select full_name from users`).finally(() => database.close());
+  expect(rows).toContainEqual({ full_name: AWKWARD });
 });
