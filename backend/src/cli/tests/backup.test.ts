@@ -30,15 +30,18 @@ async function setScene() {
 }
 
 /** The files in a backup, with each table's rows in a fixed order. */
-async function contentsOf(file: string) {
-  const contents: Record<string, unknown> = {};
-  await tar.list({
+function contentsOf(file: string) {
+  const contents: Record<string, string[]> = {};
+  tar.list({
     file,
-    onReadEntry: async (entry) =>
-      void (contents[entry.path] = String(await entry.concat())
-        .split('\n')
-        .sort()),
+    sync: true,
+    onReadEntry(entry) {
+      const chunks: Buffer[] = [];
+      entry.on('data', (chunk) => chunks.push(chunk));
+      entry.on('end', () => (contents[entry.path] = Buffer.concat(chunks).toString().split('\n').sort()));
+    },
   });
+  expect(contents['tables/users.jsonl']?.join()).toContain('Łukasz');
   return contents;
 }
 
@@ -69,10 +72,8 @@ test.runIf(hasPostgres)(
       output: expect.stringContaining('Restored'),
     });
     await backUp(path('moved.tgz'), storage);
-    expect(await contentsOf(path('moved.tgz'))).toEqual(await contentsOf(path('first.tgz')));
-    expect(String((await contentsOf(path('moved.tgz')))['manifest.json'])).toContain(
-      '"socket_io_attachments_id_seq":"41"',
-    );
+    expect(contentsOf(path('moved.tgz'))).toEqual(contentsOf(path('first.tgz')));
+    expect(String(contentsOf(path('moved.tgz'))['manifest.json'])).toContain('"socket_io_attachments_id_seq":"41"');
 
     const server = await workspace.start(['local', ...flags]);
     expect((await new Person(server, scene.member.token).ok('GET /me')).name).toBe(AWKWARD);
@@ -115,7 +116,7 @@ test('restore overwrites only when asked, and never with a damaged or newer back
 
   await restore(path('first.tgz'), storage, true);
   await backUp(path('again.tgz'), storage);
-  expect(await contentsOf(path('again.tgz'))).toEqual(await contentsOf(path('first.tgz')));
+  expect(contentsOf(path('again.tgz'))).toEqual(contentsOf(path('first.tgz')));
   expect(readdirSync(storage.dataDir).sort()).toEqual(['database', 'lock', 'media']);
 });
 

@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { TOMORROW, workspaceForFile } from '../../../testing/command';
 import { createDatabase, hasPostgres } from '../../../testing/databases';
 import type { Person } from '../../../testing/person';
+import { registrations } from '../../domains/registrations/tables';
+import { openDatabase } from '../storage';
 
 /** `npm run test:kill` asks for 20. */
 const ROUNDS = Number(process.env.KILL_ROUNDS ?? 2);
@@ -15,14 +18,14 @@ test.for(hasPostgres ? ['embedded', 'postgres'] : ['embedded'])(
   { timeout: 60_000 + ROUNDS * 30_000 },
   async (engine) => {
     const args = ['local', '--data-dir', engine];
-    if (engine === 'postgres') args.push('--database-url', await createDatabase());
+    const databaseUrl = engine === 'postgres' ? await createDatabase() : undefined;
+    if (databaseUrl) args.push('--database-url', databaseUrl);
     const server = await workspace.start(args);
     const event = await server.createEvent({ ...TOMORROW, capacity: CAPACITY });
     const params = { id: event.id };
     const acknowledged: { person: Person; qrToken: string; checkedIn: boolean }[] = [];
     const checkIn = (qrToken: string) =>
       server.organizer.call('POST /checkins', { body: { eventId: event.id, qrToken } });
-    let interrupted = 0;
 
     for (let round = 0; round < ROUNDS; round++) {
       // The kill comes straight after an acknowledgement, a different one each round.
@@ -41,7 +44,6 @@ test.for(hasPostgres ? ['embedded', 'postgres'] : ['embedded'])(
       }
       // Only the lost connection may end a client.
       await Promise.all(Array.from({ length: CLIENTS }, () => expect(rush()).rejects.toThrow(TypeError)));
-      interrupted += CLIENTS;
       expect(await server.command.exited).toBeNull();
       await workspace.start(args, { after: server });
     }
@@ -52,19 +54,14 @@ test.for(hasPostgres ? ['embedded', 'postgres'] : ['embedded'])(
       expect(body.code ?? 'CHECKED_IN').toMatch(checkedIn ? 'ALREADY_CHECKED_IN' : 'CHECKED_IN');
     }
     // A write whose answer was cut off may have landed, but never half of it.
-    let [stored, cursor] = [0, undefined as string | undefined];
-    do {
-      const page = await server.organizer.ok('GET /events/:id/registrations', {
-        params,
-        query: cursor ? { cursor } : {},
-      });
-      [stored, cursor] = [stored + page.items.length, page.nextCursor ?? undefined];
-    } while (cursor);
-    expect(stored).toBeLessThanOrEqual(acknowledged.length + interrupted);
-    expect((await server.organizer.ok('GET /events/:id', { params })).capacityLeft).toBe(CAPACITY - stored);
+    const { capacityLeft } = await server.organizer.ok('GET /events/:id', { params });
+    await server.command.stop();
+    const database = await openDatabase({ dataDir: join(workspace.directory, engine), databaseUrl });
+    const stored = await database.db.$count(registrations).finally(() => database.close());
+    expect(stored).toBeLessThanOrEqual(acknowledged.length + ROUNDS * CLIENTS);
+    expect(capacityLeft).toBe(CAPACITY - stored);
 
     const checkIns = acknowledged.filter((entry) => entry.checkedIn).length;
     console.log(`${engine}: ${ROUNDS} kills; all ${acknowledged.length} registrations and ${checkIns} check-ins kept.`);
-    await server.command.stop();
   },
 );

@@ -58,16 +58,16 @@ test(`what is past a limit is refused clearly by a server with a ${HEAP_MB} MB h
   const { organizer } = server;
   const upload = (content: Buffer) => organizer.call('POST /media', { file: { name: 'photo.png', content } });
   const importFile = (name: string, content: Uint8Array | string) =>
-    organizer.call('POST /events/:id/registrations/import', { params: { id: event.id }, file: { name, content } });
-  const rows = `Name,E-mail\n${'Ana,ana@example.org\n'.repeat(MAX_IMPORT_ROWS + 1)}`;
+    organizer.call('POST /events/:id/sessions/import', { params: { id: event.id }, file: { name, content } });
+  const rows = `Title,Room\n${'Keynote,Hall\n'.repeat(MAX_IMPORT_ROWS + 1)}`;
   const [picture, workbook] = [hugePicture(), zipSync({ 'xl/workbook.xml': new Uint8Array(60 * MB) }, { level: 1 })];
   const refusals = {
     'more than the server takes': () => organizer.call('PATCH /me', { body: { name: 'x'.repeat(600 * 1024) } }),
     'larger than 25 MB': () => upload(Buffer.alloc(26 * MB)),
     'more than 110 megapixels': () => upload(picture),
-    'larger than 10 MB': () => importFile('people.csv', 'x'.repeat(11 * MB)),
-    '20,000 rows': () => importFile('people.csv', rows),
-    'unpacks to more than 50 MB': () => importFile('people.xlsx', workbook),
+    'larger than 10 MB': () => importFile('programme.csv', 'x'.repeat(11 * MB)),
+    '20,000 rows': () => importFile('programme.csv', rows),
+    'unpacks to more than 50 MB': () => importFile('programme.xlsx', workbook),
   };
   const report: string[] = [];
   for (const [message, send] of Object.entries(refusals)) {
