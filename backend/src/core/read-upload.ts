@@ -1,8 +1,15 @@
+import { once } from 'node:events';
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import type { Upload } from './domain';
 import { invalid, Refusal, tooLarge } from './refusal';
 
 const NO_FILE = 'Choose a file to send.';
+
+/** Refuses as soon as the limit is passed. `toBuffer` alone would first wait for the rest, however long. */
+function bytesOf(part: MultipartFile, overLimit: Refusal): Promise<Buffer> {
+  return Promise.race([part.toBuffer(), once(part.file, 'limit').then(() => Promise.reject(overLimit))]);
+}
 
 /** The `file` part and the text fields of a multipart request. */
 export async function readUpload(
@@ -19,11 +26,12 @@ export async function readUpload(
     for await (const part of request.parts({
       limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 32 * 1024 },
     })) {
-      if (part.type === 'file') upload = { name: part.filename, bytes: await part.toBuffer() };
+      if (part.type === 'file') upload = { name: part.filename, bytes: await bytesOf(part, overLimit) };
       else fields.set(part.fieldname, part.value);
     }
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw overLimit;
+    if (error === overLimit || error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+      throw overLimit;
     throw new Refusal(422, 'INVALID', 'The upload could not be read. Send it again.');
   }
   if (!upload) throw invalid({ file: NO_FILE });

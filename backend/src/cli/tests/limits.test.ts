@@ -80,7 +80,7 @@ test(`what is past a limit is refused clearly by a server with a ${HEAP_MB} MB h
 
   const part = '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.png"\r\n\r\n';
   expect([0, 413]).toContain(await sendEndless('/events', 'application/json', '{"title":"'));
-  expect([0, 413]).toContain(await sendEndless('/media', 'multipart/form-data; boundary=edge', part));
+  expect(await sendEndless('/media', 'multipart/form-data; boundary=edge', part)).toBe(413);
   expect((await organizer.call('GET /me')).status).toBe(200);
 
   if (process.platform !== 'linux') return;
