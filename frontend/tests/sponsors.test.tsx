@@ -1,0 +1,89 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+import { AppState, type View } from 'react-native';
+import { useSighting } from '@/components/sponsors/use-sighting';
+import { PageViewport } from '@/components/ui/page-frame';
+import * as navigation from '@/services/navigation';
+import * as touches from '@/stores/sponsor-touches';
+import { createEvent, openApp, organizer, person } from './support/app';
+
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
+jest.mock('@/services/navigation', () => ({
+  ...jest.requireActual('@/services/navigation'),
+  useIsFocused: jest.fn(() => true),
+}));
+
+async function sponsorWithRep() {
+  const [event, rep] = [await createEvent(), await person('Nora Vik')];
+  const fields = { name: 'Nordvek', tier: 'gold', links: ['https://nordvek.example'], repUserIds: [rep.id] };
+  const { id } = await (await organizer()).call('POST /events/:id/sponsors', { id: event.id }, fields);
+  return { id: id as string, rep };
+}
+
+test('an attendee opens a link and shares their contact, and both are counted', async () => {
+  const { id, rep } = await sponsorWithRep();
+  await openApp(`/sponsors/${id}`, await person('Ana Díaz'));
+  fireEvent.press(await screen.findByRole('button', { name: 'nordvek.example' }));
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://nordvek.example');
+  fireEvent.press(screen.getByRole('button', { name: 'Share my contact' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share these details' }));
+  await screen.findByText('You shared your contact');
+  await act(touches.sendTouches);
+  expect((await rep.call('GET /sponsors/:id/results', { id })).totals).toMatchObject({
+    visits: 1,
+    linkTaps: 1,
+    leads: 1,
+  });
+});
+
+test('a representative calls a lead in a tap', async () => {
+  const [{ id, rep }, ana] = [await sponsorWithRep(), await person('Ana Díaz')];
+  await ana.call('PATCH /me', {}, { phone: '+12025550123' });
+  await ana.call('POST /sponsors/:id/leads', { id });
+  await openApp(`/sponsors/${id}/leads`, rep);
+  fireEvent.press(await screen.findByRole('button', { name: 'Ana Díaz, New' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550123'));
+});
+
+describe('a placement 80 high, on a page whose lowest 100 of 800 are under the tab bar', () => {
+  const measured = (top: () => number, height: number) =>
+    ({ measureInWindow: (tell: (...box: number[]) => void) => tell(0, top(), 390, height) }) as unknown as View;
+  let top = 0;
+
+  function Slot() {
+    Object.assign(useSighting('nordvek'), { current: measured(() => top, 80) });
+    return null;
+  }
+
+  beforeEach(() => void jest.useFakeTimers());
+  afterEach(() => void jest.useRealTimers());
+
+  test.each([
+    ['half visible for a second', [660, 660, 660, 660, 660, 660], 'active', true, 1],
+    ['just under half visible', [661, 661, 661, 661, 661, 661], 'active', true, 0],
+    ['scrolled away in between', [100, 100, 100, -90, 100, 100, 100], 'active', true, 0],
+    ['in the background', [100, 100, 100, 100, 100, 100], 'background', true, 0],
+    ['behind another screen', [100, 100, 100, 100, 100, 100], 'active', false, 0],
+  ] as const)('%s', async (_, tops, appState, focused, counts) => {
+    const count = jest
+      .spyOn(touches, 'countTouch')
+      .mockReset()
+      .mockImplementation(() => undefined);
+    jest.mocked(navigation.useIsFocused).mockReturnValue(focused);
+    AppState.currentState = appState;
+    const { unmount } = render(
+      <PageViewport value={{ view: { current: measured(() => 0, 800) }, hiddenBelow: 100 }}>
+        <Slot />
+      </PageViewport>,
+    );
+    for (top of tops) await jest.advanceTimersByTimeAsync(250);
+    unmount();
+    expect(count).toHaveBeenCalledTimes(counts);
+  });
+});
