@@ -12,10 +12,15 @@ import { toastProblem } from '@/stores/toast';
 import { colors, radius } from '@/styles/tokens';
 import { FieldFrame, type FieldLabels } from './field-frame';
 
-type Props = FieldLabels & FieldState<string | null> & { shape: 'round' | 'wide' | 'logo' };
+type Props = FieldLabels &
+  FieldState<string | null> & {
+    shape: 'round' | 'wide' | 'logo';
+    /** For a pale logo, which white would hide. */
+    darkGround?: boolean;
+  };
 
 /** Uploads as soon as a picture is chosen. A failed upload keeps the choice, for a retry. */
-export function PictureField({ label, hint, error, value, onChange, shape }: Props): ReactNode {
+export function PictureField({ label, hint, error, value, onChange, shape, darkGround }: Props): ReactNode {
   const [chosen, setChosen] = useState<PickedFile>();
   const upload = useApiAction('POST /media', { errors: 'inline', onSuccess: ({ url }) => onChange(url) });
   const name = label.toLowerCase();
@@ -32,7 +37,7 @@ export function PictureField({ label, hint, error, value, onChange, shape }: Pro
   return (
     <FieldFrame label={label} hint={hint} error={upload.error ? `The upload failed. ${upload.error.message}` : error}>
       <Row wrap gap="md">
-        <View style={[styles.preview, styles[shape]]}>
+        <View style={[styles.preview, styles[shape], darkGround && styles.dark]}>
           {value ? (
             <Picture
               url={value}
@@ -68,4 +73,5 @@ const styles = StyleSheet.create({
   round: { width: 90, borderRadius: radius.round },
   wide: { width: 160, borderRadius: radius.tile },
   logo: { width: 160, borderRadius: radius.tile, backgroundColor: colors.card },
+  dark: { backgroundColor: colors.teal },
 });
