@@ -6,8 +6,8 @@ import { useTopic } from './use-live';
 
 const listsOf = (eventId: string): string[] => [`/events/${eventId}/sponsor*`, `/events/${eventId}`, '/events'];
 
-export function useSponsors(eventId: string): Loadable<Sponsor[]> {
-  const query = useApiQuery('GET /events/:id/sponsors', { params: { id: eventId } }, { saved: 'cache' });
+export function useSponsors(eventId: string, staleTime?: number): Loadable<Sponsor[]> {
+  const query = useApiQuery('GET /events/:id/sponsors', { params: { id: eventId } }, { saved: 'cache', staleTime });
   return { ...query, data: query.data?.items };
 }
 

@@ -30,9 +30,10 @@ function SponsorRow({
       <Row style={wide && styles.name}>
         <Column gap="none" grow>
           <Text variant="strong" color={colors.teal}>
-            {name} <Text variant="secondary">· {TIER_NAMES[tier]}</Text>
+            {name}
           </Text>
         </Column>
+        <Text variant="secondary">{TIER_NAMES[tier]}</Text>
         {!wide && <Icon name="chevron-forward" color={colors.muted} />}
       </Row>
       <Row gap="none" grow={wide}>
@@ -91,6 +92,6 @@ const styles = StyleSheet.create({
   sorted: { backgroundColor: colors.mint },
   row: { paddingVertical: space.md, gap: space.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
   wideRow: { flexDirection: 'row', gap: 0 },
-  name: { width: 260 },
+  name: { width: 280, paddingRight: space.md },
   cell: { flex: 1 },
 });

@@ -104,6 +104,7 @@ export function SponsorForm({ eventId, page }: { eventId: string; page?: Sponsor
           <PictureField
             label="Logo"
             shape="logo"
+            darkGround={logoLook?.needsDarkGround}
             hint="Any shape, SVG included. It is never cropped, and a white logo gets a dark ground."
             {...form.field('logoUrl')}
           />

@@ -25,6 +25,8 @@ interface Props {
 /** A label and two lines of text. */
 const TEXT_HEIGHT = 60;
 const PADDING = 10;
+/** Placements mount as a list scrolls, and each would otherwise ask for the sponsors again. */
+const FRESH_MS = 300_000;
 
 function Promotion({ sponsor }: { sponsor: Sponsor }): ReactNode {
   const ref = useSighting(sponsor.id);
@@ -43,14 +45,10 @@ function Promotion({ sponsor }: { sponsor: Sponsor }): ReactNode {
           <Text variant="label" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="strong" numberOfLines={pitch ? 1 : 2}>
+          <Text variant="strong" numberOfLines={2}>
             {sponsor.name}
+            {pitch ? <Text> · {pitch}</Text> : null}
           </Text>
-          {pitch ? (
-            <Text variant="secondary" numberOfLines={1}>
-              {pitch}
-            </Text>
-          ) : null}
         </Column>
         <Icon name="chevron-forward" color={colors.text} />
       </Touchable>
@@ -59,7 +57,7 @@ function Promotion({ sponsor }: { sponsor: Sponsor }): ReactNode {
 }
 
 function Placement({ eventId, place, index = 0 }: Props): ReactNode {
-  const sponsors = useSponsors(eventId).data ?? [];
+  const sponsors = useSponsors(eventId, FRESH_MS).data ?? [];
   const { fontScale } = useWindowDimensions();
   // A route's key is drawn at random for each opening, so a row that scrolls away and back shows the same sponsor.
   const turn = sponsorForTurn(sponsors, `${useRoute().key} ${place}`, index);

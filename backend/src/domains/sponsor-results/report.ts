@@ -25,6 +25,8 @@ import { readResults } from './read-results';
 
 const LOGO_BOX = { width: 140, height: 52 };
 const GAP = 8;
+/** With more bars than this, there is no room for a figure over each. */
+const MOST_FIGURES = 16;
 
 const figure = (value: number): string => value.toLocaleString('en');
 
@@ -63,7 +65,7 @@ function drawTotals(pdf: Pdf, y: number, { totals }: SponsorResults): number {
 
 function drawChart(pdf: Pdf, y: number, measure: Measure, { days, daysPerPeriod }: SponsorResults): number {
   const { x, width } = pdf.column;
-  const [height, base] = [58, y + 84];
+  const [height, base] = [64, y + 98];
   const peak = Math.max(0, ...days.map((period) => period[measure]));
   const small = { x, width, size: 9, color: pdfColors.muted };
   pdf.text(`${MEASURE_NAMES[measure]} ${perPeriod(daysPerPeriod)}`, {
@@ -82,6 +84,15 @@ function drawChart(pdf: Pdf, y: number, measure: Measure, { days, daysPerPeriod 
     const middle = x + (index + 0.5) * slot;
     const bar = peak > 0 ? (period[measure] / peak) * height : 0;
     if (bar > 0) pdf.doc.rect(middle - barWidth / 2, base - bar, barWidth, bar).fill(pdfColors.teal);
+    if (bar > 0 && days.length <= MOST_FIGURES)
+      pdf.text(figure(period[measure]), {
+        ...small,
+        x: middle - slot / 2,
+        width: slot,
+        y: base - bar - 13,
+        size: 8,
+        align: 'center',
+      });
     if (index % labelEvery === 0)
       pdf.text(period.label, { ...small, x: middle - 42, width: 84, y: base + 3, size: 8, align: 'center' });
   }
