@@ -9,7 +9,7 @@ export async function addSponsor(
   fields: Partial<Body<'POST /events/:id/sponsors'>> = {},
 ): Promise<{ sponsor: SponsorPage; rep: Person; params: { id: string } }> {
   const rep = await server.signIn();
-  const body = { name: 'Nordvek', tier: 'gold', repUserIds: [rep.id], ...fields } as const;
+  const body = { name: 'Nordvek', tier: 'gold' as const, repUserIds: [rep.id], ...fields };
   const sponsor = await server.organizer.ok('POST /events/:id/sponsors', { params: { id: event.id }, body });
   return { sponsor, rep, params: { id: sponsor.id } };
 }
