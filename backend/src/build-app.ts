@@ -52,6 +52,7 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
   const services: Services = {
     ...dependencies,
     signer: new Signer(signingKey),
+    deletionHooks: domains.flatMap((domain) => domain.beforeAccountDeleted ?? []),
     limits: new Limits(),
     sockets: new Sockets(io, report),
     report,

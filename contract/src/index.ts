@@ -26,5 +26,5 @@ export type * from './domains/gallery';
 export type * from './domains/polls';
 export type * from './domains/certificates';
 export type * from './domains/networking';
-export type * from './domains/chat';
+export * from './domains/chat';
 export type * from './domains/sign-in';

@@ -1,3 +1,4 @@
+import type { ChatSignals } from './domains/chat';
 import type { EventSignals } from './domains/events';
 import type { LeadSignals } from './domains/leads';
 import type { SessionSignals } from './domains/sessions';
@@ -14,4 +15,4 @@ interface CoreSignals {
 }
 
 /** What the server sends over Socket.IO, by event name. */
-export type Signals = CoreSignals & LeadSignals & SessionSignals & EventSignals;
+export type Signals = CoreSignals & ChatSignals & LeadSignals & SessionSignals & EventSignals;

@@ -1,5 +1,6 @@
 import type { CountryCode } from 'libphonenumber-js/max';
 import type { Database } from './database';
+import type { Domain } from './domain';
 import type { Limits } from './limits';
 import type { Signer } from './signing';
 import type { Sockets } from './sockets';
@@ -56,6 +57,8 @@ export interface Services extends Dependencies {
   signer: Signer;
   limits: Limits;
   sockets: Sockets;
+  /** Every domain's `beforeAccountDeleted`, in the order of the domains. */
+  deletionHooks: NonNullable<Domain['beforeAccountDeleted']>[];
   /** Logs a failure of work that no request waits for. */
   report: (error: unknown) => void;
 }

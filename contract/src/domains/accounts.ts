@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointMap } from '../endpoint';
-import { clearable, done, freeText, id, mediaUrl, requiredText, socials, socialsOut } from '../fields';
+import { clearable, done, email, freeText, id, listOf, mediaUrl, requiredText, socials, socialsOut } from '../fields';
 import { chapter } from './chapter';
 
 const user = z.object({
@@ -32,6 +32,16 @@ const user = z.object({
 });
 export type User = z.output<typeof user>;
 
+const organizer = z.object({
+  id,
+  name: z.string(),
+  email: z.string(),
+  hasSignedIn: z.boolean(),
+  /** Named in the server's ORGANIZER_EMAILS, and so not removable in the app. */
+  fromSettings: z.boolean(),
+});
+export type Organizer = z.output<typeof organizer>;
+
 export const accountEndpoints = {
   'POST /auth/google': {
     summary: 'Trades a Google ID token for an auth token',
@@ -54,5 +64,19 @@ export const accountEndpoints = {
       networkingVisible: z.boolean().optional(),
     }),
     output: user,
+  },
+  'DELETE /me': { summary: "Deletes the caller's account. Refusal: LAST_ORGANIZER", access: 'member', output: done },
+  'GET /organizers': { summary: "The chapter's organizers", access: 'organizer', output: listOf(organizer) },
+  'POST /organizers': {
+    summary: 'Appoints an organizer, who need not have signed in yet',
+    access: 'organizer',
+    body: z.object({ email }),
+    status: 201,
+    output: organizer,
+  },
+  'DELETE /organizers/:id': {
+    summary: 'Makes an organizer an attendee again. Refusals: LAST_ORGANIZER, NAMED_IN_SETTINGS',
+    access: 'organizer',
+    output: done,
   },
 } satisfies EndpointMap;

@@ -30,6 +30,9 @@ export const links = {
   sponsorWorkspace: (id: string) => `/sponsors/${id}/leads` as const,
   enquiry: (id: string) => `/console/enquiries/${id}` as const,
   poll: (id: string) => `/polls/${id}` as const,
+  /** Someone's card. Without a connection it needs the event at which they are listed. */
+  person: (id: string, eventId?: string) => `/people/${id}${eventId ? `?event=${eventId}` : ''}` as const,
+  reports: '/console/reports',
   chat: (connectionId: string) => `/chat/${connectionId}` as const,
   editSpeaker: (id: string) => `/speakers/${id}/edit` as const,
   editSession: (eventId: string, id: string) => `/console/events/${eventId}/sessions/${id}` as const,

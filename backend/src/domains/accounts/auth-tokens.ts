@@ -4,6 +4,7 @@ import type { Context } from '../../core/context';
 import { prepared } from '../../core/database';
 import type { Caller } from '../../core/domain';
 import { tokenRoom } from '../../core/sockets';
+import { withRoleFromSettings } from './first-organizers';
 import { authTokens, users } from './tables';
 
 const HOUR_MS = 3_600_000;
@@ -26,14 +27,15 @@ export async function issueAuthToken({ db, now }: Context, userId: string): Prom
 }
 
 /** A token lasts 90 days from its last use, which is noted at most hourly to keep reads free of writes. */
-export async function authenticate({ db, now }: Context, token: string): Promise<Caller | undefined> {
+export async function authenticate(context: Context, token: string): Promise<Caller | undefined> {
+  const { db, now } = context;
   const tokenHash = hashOf(token);
   const [found] = await holderOf(db).execute({ hash: tokenHash });
   if (!found) return undefined;
   const idleMs = now.getTime() - found.lastUsedAt.getTime();
   if (idleMs > LIFETIME_MS) return undefined;
   if (idleMs > HOUR_MS) await db.update(authTokens).set({ lastUsedAt: now }).where(eq(authTokens.hash, tokenHash));
-  return { ...found.user, tokenHash };
+  return { ...(await withRoleFromSettings(context, found.user)), tokenHash };
 }
 
 export async function endAuthToken(context: Context, tokenHash: string): Promise<void> {

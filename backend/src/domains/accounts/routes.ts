@@ -3,6 +3,8 @@ import { only } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { toE164 } from '../../core/phones';
 import { endAuthToken } from './auth-tokens';
+import { deleteAccount } from './delete-account';
+import { appointOrganizer, listOrganizers, removeOrganizer } from './organizers';
 import { presentUser } from './present-user';
 import { searchColumns } from './search-columns';
 import { signIn } from './sign-in';
@@ -27,5 +29,9 @@ export const accountsDomain: Domain = {
     }),
     handle('GET /me', (request) => presentUser(request, request.user)),
     handle('PATCH /me', saveProfile),
+    handle('DELETE /me', deleteAccount),
+    handle('GET /organizers', listOrganizers),
+    handle('POST /organizers', appointOrganizer),
+    handle('DELETE /organizers/:id', removeOrganizer),
   ],
 };

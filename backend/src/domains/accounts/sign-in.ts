@@ -5,13 +5,15 @@ import type { Request, Result } from '../../core/domain';
 import type { Identity } from '../../core/services';
 import { spendNonce } from '../sign-in/public';
 import { issueAuthToken } from './auth-tokens';
+import { withRoleFromSettings } from './first-organizers';
+import { keepAddress } from './keep-address';
 import { presentUser } from './present-user';
 import { ensurePerson } from './public';
 import { type UserRow, users } from './tables';
 
 /** Gives a new identity the row waiting under its address, or a fresh one. */
 async function claimPerson(context: Context, identity: Identity): Promise<UserRow> {
-  const { db, services } = context;
+  const { db } = context;
   const named = { email: identity.email, name: identity.name };
   let person = await ensurePerson(context, named);
   if (person.authSubject !== null) {
@@ -19,21 +21,13 @@ async function claimPerson(context: Context, identity: Identity): Promise<UserRo
     await db.update(users).set({ heldEmail: null }).where(eq(users.id, person.id));
     person = await ensurePerson(context, named);
   }
-  const role = services.settings.organizerEmails.includes(identity.email) ? 'organizer' : person.role;
   return only(
     await db
       .update(users)
-      .set({ authProvider: identity.provider, authSubject: identity.subject, role })
+      .set({ authProvider: identity.provider, authSubject: identity.subject })
       .where(eq(users.id, person.id))
       .returning(),
   );
-}
-
-/** Someone may sign in before the settings name them. Once a chapter has an organizer, the console decides. */
-async function appointIfFirst({ db, services }: Context, user: UserRow, identity: Identity): Promise<UserRow> {
-  if (user.role === 'organizer' || !services.settings.organizerEmails.includes(identity.email)) return user;
-  if ((await db.$count(users, eq(users.role, 'organizer'))) > 0) return user;
-  return only(await db.update(users).set({ role: 'organizer' }).where(eq(users.id, user.id)).returning());
 }
 
 export async function signIn(request: Request<'POST /auth/google'>): Promise<Result<'POST /auth/google'>> {
@@ -46,7 +40,8 @@ export async function signIn(request: Request<'POST /auth/google'>): Promise<Res
       .select()
       .from(users)
       .where(and(eq(users.authProvider, identity.provider), eq(users.authSubject, identity.subject)));
-    const user = known ? await appointIfFirst(request, known, identity) : await claimPerson(request, identity);
+    const person = known ? await keepAddress(request, known, identity.email) : await claimPerson(request, identity);
+    const user = await withRoleFromSettings(request, person);
     return {
       token: await issueAuthToken(request, user.id),
       firstSignIn: !known,

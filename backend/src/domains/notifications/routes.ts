@@ -1,7 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { links } from '@event-companion/contract/shared/links';
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import type { Context } from '../../core/context';
+import { only } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { paging } from '../../core/paging';
-import { notifications } from './tables';
+import { conflict } from '../../core/refusal';
+import { notifyRegistrants } from './public';
+import { deviceTokens, notifications } from './tables';
+
+const unreadOf = (userId: string): SQL | undefined =>
+  and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
 async function listInbox({ db, query, user }: Request<'GET /notifications'>): Promise<Result<'GET /notifications'>> {
   const { after, orderBy, limit, toPage } = paging(
@@ -16,7 +24,67 @@ async function listInbox({ db, query, user }: Request<'GET /notifications'>): Pr
     .where(and(eq(notifications.userId, user.id), after))
     .orderBy(...orderBy)
     .limit(limit);
-  return toPage(rows, (row) => [row.createdAt, row.id]);
+  return {
+    ...toPage(rows, (row) => [row.createdAt, row.id]),
+    unread: await db.$count(notifications, unreadOf(user.id)),
+  };
 }
 
-export const notificationsDomain: Domain = { handlers: [handle('GET /notifications', listInbox)] };
+async function markRead(context: Context, userId: string, which?: SQL): Promise<Record<string, never>> {
+  await context.db
+    .update(notifications)
+    .set({ readAt: context.now })
+    .where(and(unreadOf(userId), which));
+  context.markStale([userId], '/notifications');
+  return {};
+}
+
+/** A token belongs to whoever last signed in on its device, and a device has one token. */
+async function registerDevice({ db, body, user }: Request<'POST /devices'>): Promise<Result<'POST /devices'>> {
+  const device = { ...body, userId: user.id, authTokenHash: user.tokenHash };
+  await db
+    .delete(deviceTokens)
+    .where(and(eq(deviceTokens.authTokenHash, user.tokenHash), ne(deviceTokens.token, body.token)));
+  return only(
+    await db
+      .insert(deviceTokens)
+      .values(device)
+      .onConflictDoUpdate({ target: deviceTokens.token, set: device })
+      .returning(),
+  );
+}
+
+async function announce(
+  request: Request<'POST /events/:id/announcements'>,
+): Promise<Result<'POST /events/:id/announcements'>> {
+  const { event, body } = request;
+  if (event.status === 'draft') throw conflict('NOT_PUBLISHED', 'Publish the event first.');
+  const notice = { title: `${event.title}: ${body.title}`, body: body.body, target: links.event(event.id) };
+  return { recipients: await notifyRegistrants(request, event.id, notice) };
+}
+
+export const notificationsDomain: Domain = {
+  handlers: [
+    handle('GET /notifications', listInbox),
+    handle('POST /notifications/read', (request) => markRead(request, request.user.id)),
+    handle('POST /notifications/:id/read', (request) =>
+      markRead(request, request.user.id, eq(notifications.id, request.params.id)),
+    ),
+    handle('POST /devices', registerDevice),
+    handle('DELETE /devices', async ({ db, user }) => {
+      await db.delete(deviceTokens).where(eq(deviceTokens.authTokenHash, user.tokenHash));
+      return {};
+    }),
+    handle('POST /events/:id/announcements', announce),
+  ],
+  async beforeAccountDeleted(context, user) {
+    const told = await context.db
+      .selectDistinct({ userId: notifications.userId })
+      .from(notifications)
+      .where(eq(notifications.aboutUserId, user.id));
+    context.markStale(
+      told.map(({ userId }) => userId),
+      '/notifications',
+    );
+  },
+};
