@@ -19,8 +19,7 @@ let server: ServerProcess;
 let event: Event;
 
 beforeAll(async () => {
-  const onPostgres = hasPostgres && !process.env.CROWD_EMBEDDED;
-  const args = onPostgres ? ['local', '--database-url', await createDatabase()] : ['local'];
+  const args = hasPostgres ? ['local', '--database-url', await createDatabase()] : ['local'];
   server = await workspace.start(args, { env: { NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` } });
   event = await server.createEvent(TOMORROW);
 });
@@ -87,7 +86,7 @@ test(`what is past a limit is refused clearly by a server with a ${HEAP_MB} MB h
   // Buffers are outside the heap, so the cap alone would not notice a gigabyte being held.
   const status = readFileSync(`/proc/${server.command.process.pid}/status`, 'utf8');
   const peakMb = Math.round(Number(/VmHWM:\s*(\d+)/.exec(status)?.[1]) / 1024);
-  if (hasPostgres && !process.env.CROWD_EMBEDDED) expect(peakMb).toBeLessThan(600);
+  if (hasPostgres) expect(peakMb).toBeLessThan(600);
   if (process.env.CROWD) console.log([...report, `peak memory: ${peakMb} MB`].join('\n'));
 });
 
