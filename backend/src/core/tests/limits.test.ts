@@ -23,6 +23,15 @@ test('guessing and floods stop the one person, and not their neighbour at the sa
 
   expect(count(await statusesOf(24, (index) => guess(flooder, index)), 429)).toBe(4);
   expect(count(await statusesOf(34, (index) => enquire(flooder, index)), 429)).toBe(4);
+  for (const { registration } of [flooder, neighbour])
+    await server.organizer.ok('POST /checkins', { body: { eventId: event.id, qrToken: registration.qrToken } });
+  const { id } = await flooder.ok('POST /connections', {
+    body: { eventId: event.id, qrToken: neighbour.registration.qrToken },
+  });
+  const chat = (person: Person) =>
+    person.call('POST /connections/:id/messages', { params: { id }, body: { text: 'Hi' } });
+  expect(count(await statusesOf(34, () => chat(flooder)), 429)).toBe(4);
+  expect((await chat(neighbour)).status).toBe(201);
   expect((await guess(flooder, 0)).body.message).toBe('Too many tries. Try again in 10 minutes.');
   expect((await guess(neighbour, 0)).status).toBe(422);
   expect((await enquire(neighbour, 0)).status).toBe(201);
