@@ -4,12 +4,20 @@ import type { Event } from '@event-companion/contract';
 import type { Socket } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { type ServerProcess, TOMORROW, workspaceForFile } from '../../../testing/command';
-import { hasPostgres } from '../../../testing/databases';
+import { createDatabase, hasPostgres } from '../../../testing/databases';
 import { Person } from '../../../testing/person';
 import { startPostgres, type ThrowawayPostgres } from '../../../testing/throwaway-postgres';
+import { openPostgres } from '../../adapters/postgres-database';
 
 const workspace = workspaceForFile();
 const PATIENTLY = { timeout: 30_000 };
+
+// Processes rarely start closely enough together to collide, so this race is run between pools.
+test.runIf(hasPostgres)('servers that start together on an empty database take turns to migrate it', async () => {
+  const url = await createDatabase();
+  const opened = await Promise.allSettled(Array.from({ length: 4 }, async () => (await openPostgres(url)).close()));
+  expect(opened.filter(({ status }) => status === 'rejected')).toEqual([]);
+});
 
 describe.runIf(hasPostgres)('two processes on one PostgreSQL and one media directory', () => {
   let postgres: ThrowawayPostgres;
@@ -17,7 +25,6 @@ describe.runIf(hasPostgres)('two processes on one PostgreSQL and one media direc
   let two: ServerProcess;
   let event: Event;
 
-  // They start together on an empty database, so both find the migrations due.
   beforeAll(async () => {
     postgres = await startPostgres(['fsync=off']);
     const start = () => workspace.start(['local', '--data-dir', 'shared', '--database-url', postgres.url]);
