@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { useSession } from '@/hooks/use-sessions';
+import * as client from '@/services/api';
+import { ApiError } from '@/services/api-error';
 import { queryClient } from '@/services/query-client';
-import { findSavedSession } from '@/services/saved-programmes';
 import { createEvent, hoursFromNow, openApp, organizer, person } from './support/app';
 
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openBrowserAsync: jest.fn() }));
@@ -33,12 +36,18 @@ test("an attendee opens a speaker's link and asks a question", async () => {
   expect(await screen.findByText('Bo Berg')).toBeTruthy();
 });
 
-test('once the programme is listed, a session that was never opened is on the device with its description', async () => {
+test('once the programme is listed, a session that was never opened reads offline with its description', async () => {
   const { event, session } = await stage();
   const app = await openApp(`/console/events/${event.id}/sessions`, await organizer());
   await screen.findByRole('button', { name: /^Edit Keynote/ });
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(`descriptions:${event.id}`));
   app.unmount();
   queryClient.clear();
-  expect(await findSavedSession(session.id)).toEqual({ eventId: event.id, description: 'Why plans fail.' });
+  const offline = jest.spyOn(client, 'api').mockRejectedValue(ApiError.offline());
+  const { result } = renderHook(() => useSession(session.id), {
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  });
+  await waitFor(() => expect(result.current.error?.isOffline).toBe(true));
+  expect(result.current.data).toMatchObject({ title: 'Keynote', description: 'Why plans fail.' });
+  offline.mockRestore();
 });
