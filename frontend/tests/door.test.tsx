@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, Linking } from 'react-native';
+import { reachability } from '@/services/reachability';
+import { arrivalDays } from '@/utils/arrival-bars';
+import { AWAY_MS, HeldCodes } from '@/utils/held-codes';
+import { createEvent, openApp, organizer, person } from './support/app';
+
+jest.mock('expo-camera', () => {
+  const { View } = jest.requireActual('react-native');
+  return {
+    CameraView: (props: object) => <View testID="camera" {...props} />,
+    Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
+  };
+});
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => undefined),
+  createAudioPlayer: jest.fn(() => ({ currentTime: 0, seekTo: jest.fn(), play: jest.fn() })),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+  impactAsync: jest.fn(),
+}));
+
+const hold = (data: string, type = 'qr') =>
+  act(async () => screen.getByTestId('camera').props.onBarcodeScanned({ type, data }));
+
+async function openDoor(permission: { granted: boolean; canAskAgain: boolean }, ...names: string[]) {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission as never);
+  const event = await createEvent();
+  const registrations = [];
+  for (const name of names)
+    registrations.push(
+      await (await person(name)).call('POST /events/:id/registrations', { id: event.id }, { consent: true }),
+    );
+  const olivia = await organizer();
+  await openApp(`/console/events/${event.id}/check-in`, olivia);
+  await screen.findByText(/saved at .* Works offline/);
+  return { registrations, log: async () => (await olivia.call('GET /events/:id/scans', { id: event.id })).items };
+}
+
+test('a held credential gives one verdict with sound, vibration and speech; barcodes are ignored', async () => {
+  const { registrations, log } = await openDoor({ granted: true, canAskAgain: true }, 'Ana Díaz', 'Ben Okoro');
+  const [ana, ben] = registrations;
+  expect((await screen.findByTestId('camera')).props.barcodeScannerSettings).toEqual({ barcodeTypes: ['qr'] });
+  await hold(ben.shortCode, 'code128');
+  await hold(ana.qrToken);
+  await hold(ana.qrToken);
+  expect(await screen.findByText('Ana Díaz · General')).toBeTruthy();
+  expect(await log()).toMatchObject([{ name: 'Ana Díaz', outcome: 'checked_in' }]);
+  await waitFor(() => expect(jest.mocked(createAudioPlayer).mock.results[0]?.value.play).toHaveBeenCalledTimes(1));
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Checked in\nAna Díaz · General');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn the torch on' }));
+  expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
+
+  act(() => reachability.set(false));
+  await hold(ben.qrToken);
+  expect(await screen.findByText('On the list')).toBeTruthy();
+  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(stored).toContain('door-seen');
+  for (const secret of [ana.qrToken, ana.shortCode, ben.qrToken, ben.shortCode]) expect(stored).not.toContain(secret);
+  act(() => reachability.set(true));
+  expect(await log()).toHaveLength(1);
+});
+
+test('with the camera refused for good, the door offers Settings and checks in by search', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openDoor({ granted: false, canAskAgain: false }, 'Søren Holm');
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  expect(openSettings).toHaveBeenCalled();
+  fireEvent.changeText(screen.getByLabelText('Name, e-mail, company or code'), 'holm soren');
+  fireEvent.press(screen.getByRole('button', { name: 'Check in Søren Holm' }));
+  expect(await screen.findByText('Søren Holm · General')).toBeTruthy();
+});
+
+test('a code counts again only after it has been out of view, also with another beside it', () => {
+  const held = new HeldCodes();
+  const seconds = [0, 2000, 4000, 6000];
+  expect(
+    seconds
+      .map((at) => [held.isNew('a', at), held.isNew('b', at)])
+      .flat()
+      .filter(Boolean),
+  ).toHaveLength(2);
+  expect(held.isNew('a', 6001 + AWAY_MS)).toBe(true);
+});
+
+test("arrivals are charted by day on the event's clock, with the quiet periods", () => {
+  const zone = { timezone: 'Asia/Kathmandu', utcOffsets: [{ from: '2027-01-01T00:00:00Z', minutes: 345 }] };
+  const times = ['2027-03-18T03:00', '2027-03-18T03:10', '2027-03-18T18:20', '2027-03-19T03:00'];
+  const [first, second] = arrivalDays(
+    times.map((time) => ({ from: `${time}:00Z`, count: 2 })),
+    zone,
+  );
+  expect(first?.bars.map(({ label, value }) => `${label} ${value}`)).toEqual(['08:45 2', '08:50 0', '08:55 2']);
+  expect(second).toMatchObject({ day: '2027-03-19', stepMinutes: 15 });
+  expect(second?.bars.filter(({ value }) => value > 0).map(({ label }) => label)).toEqual(['00:00', '08:45']);
+});
