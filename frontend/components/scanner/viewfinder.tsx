@@ -121,6 +121,8 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.onTeal,
     borderRadius: radius.sheet,
+    // Keeps the frame visible against a bright screen.
+    boxShadow: `0 0 0 2px ${colors.backdrop}`,
   },
   torch: { position: 'absolute', top: space.lg, right: space.lg, backgroundColor: colors.mint },
   torchOn: { backgroundColor: colors.tealMid },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Body } from '@event-companion/contract';
-import { formatShortCode } from '@event-companion/contract/shared/codes';
+import { formatShortCode, SHORT_CODE_ALPHABET } from '@event-companion/contract/shared/codes';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { hasPostgres, serverForFile } from '../../../../testing';
@@ -114,8 +114,8 @@ test('guessing short codes is slowed, and scanning goes on meanwhile', async () 
   const event = await server.createEvent();
   const [ana, volunteer] = [await server.attendee(event), await server.signIn()];
   await server.database.db.insert(eventStaff).values({ eventId: event.id, userId: volunteer.id });
-  for (let guess = 0; guess < 20; guess++) await scan(event, { shortCode: '22222222' }, volunteer);
-  expect((await scan(event, { shortCode: '22222222' }, volunteer)).status).toBe(429);
+  for (const letter of SHORT_CODE_ALPHABET.slice(0, 20)) await scan(event, { shortCode: letter.repeat(8) }, volunteer);
+  expect((await scan(event, { shortCode: 'ZZZZZZZZ' }, volunteer)).status).toBe(429);
   expect((await scan(event, { qrToken: ana.registration.qrToken }, volunteer)).status).toBe(201);
 });
 
