@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles assets through require */
 import type { VerdictKind } from '@/utils/verdict';
 
 const FEEDBACK: Record<VerdictKind, { sound: string; pulses: number[] }> = {
