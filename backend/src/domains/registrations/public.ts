@@ -10,6 +10,7 @@ import { sponsorReps, sponsors } from '../sponsors/tables';
 import { type RegistrationRow, registrations } from './tables';
 
 export { admitting, revertCheckIn } from './check-in';
+export { registerOnBehalf } from './on-behalf';
 
 export const isActive = ne(registrations.status, 'cancelled');
 
