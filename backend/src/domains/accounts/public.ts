@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { inBatches, isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
@@ -43,4 +44,16 @@ export async function ensurePeople({ db, now }: Context, people: NamedPerson[]):
 
 export async function ensurePerson(context: Context, person: NamedPerson): Promise<UserRow> {
   return only([...(await ensurePeople(context, [person])).values()]);
+}
+
+/** Corrects what an organizer wrote about people who have not signed in. Anyone who has keeps their own profile. */
+export async function correctPeople({ db }: Context, people: (NamedPerson & { name: string })[]): Promise<void> {
+  if (people.length === 0) return;
+  const rows = people.map((person) => ({ ...person, ...searchColumns(person) }));
+  await db.execute(sql`
+    update ${users} set name = given.name, company = given.company, title = given.title, phone = given.phone,
+      public_search = given."publicSearch", staff_search = given."staffSearch"
+    from json_to_recordset(${JSON.stringify(rows)}::text::json)
+      as given(email text, name text, company text, title text, phone text, "publicSearch" text, "staffSearch" text)
+    where held_email = given.email and auth_subject is null`);
 }

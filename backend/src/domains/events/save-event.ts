@@ -5,7 +5,8 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { conflict, invalid } from '../../core/refusal';
 import { checkedZone, toInstant, zoneOf } from '../../core/zones';
-import { notifyRegistrants } from '../notifications/public';
+import { notify, registrantIds } from '../notifications/public';
+import { admitWaiting, tellWaitingOfCancellation } from '../registrations/public';
 import { lockEvent, presentEvent } from './public';
 import { type EventRow, events } from './tables';
 
@@ -74,7 +75,12 @@ export async function changeEvent(request: Request<'PATCH /events/:id'>): Promis
       .returning(),
   );
 
-  if (news) await notifyRegistrants(request, params.id, { ...news, target: links.event(params.id) });
-  request.markStale(`event:${params.id}`, '/events', `/events/${params.id}`, '/me/registrations');
-  return presentEvent(after, now);
+  const registrants = await registrantIds(request, params.id);
+  if (news) await notify(request, registrants, { ...news, target: links.event(params.id) });
+  if (after.status === 'cancelled' && before.status !== 'cancelled') await tellWaitingOfCancellation(request, after);
+  const admitted = await admitWaiting(request, after);
+  // Each credential carries its own copy of the event.
+  request.markStale(registrants, '/me/registrations');
+  request.markStale(`event:${params.id}`, '/events', `/events/${params.id}`);
+  return presentEvent({ ...after, placesTaken: after.placesTaken + admitted }, now);
 }

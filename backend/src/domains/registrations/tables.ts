@@ -2,6 +2,7 @@ import type { RegistrationType } from '@event-companion/contract';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { primaryId, time } from '../../core/columns';
+import { waitingColumns, waitingIndexes } from '../../core/waiting-list';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
 
@@ -37,3 +38,10 @@ export const registrations = pgTable(
   ],
 );
 export type RegistrationRow = typeof registrations.$inferSelect;
+
+/** People who wait for a place. They consent on joining, since they are registered without being asked again. */
+export const eventWaitlist = pgTable(
+  'event_waitlist',
+  { ...waitingColumns(() => events.id), consentText: text().notNull() },
+  waitingIndexes,
+);

@@ -1,0 +1,66 @@
+import { links } from '@event-companion/contract/shared/links';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../core/context';
+import type { Request, Result } from '../../core/domain';
+import { wholeList } from '../../core/paging';
+import { Repeated } from '../../core/replies';
+import { userRoom } from '../../core/sockets';
+import { ensurePerson } from '../accounts/public';
+import { users } from '../accounts/tables';
+import { notify } from '../notifications/public';
+import { announceAttendees } from '../registrations/public';
+import { hasSignedIn, personColumns } from './list';
+import { eventStaff } from './tables';
+
+function announceLink(context: Context, eventId: string, userId: string): void {
+  context.markStale([userId], '/me', '/me/registrations');
+  announceAttendees(context, eventId);
+}
+
+export async function listStaff({
+  db,
+  event,
+}: Request<'GET /events/:id/staff'>): Promise<Result<'GET /events/:id/staff'>> {
+  return wholeList(
+    await db
+      .select({ ...personColumns, userId: users.id, hasSignedIn })
+      .from(eventStaff)
+      .innerJoin(users, eq(users.id, eventStaff.userId))
+      .where(eq(eventStaff.eventId, event.id))
+      .orderBy(users.publicSearch),
+  );
+}
+
+export async function appointStaff(
+  request: Request<'POST /events/:id/staff'>,
+): Promise<Result<'POST /events/:id/staff'>> {
+  const { db, event, body } = request;
+  const person = await ensurePerson(request, body);
+  const member = { ...person, userId: person.id, hasSignedIn: person.authSubject !== null };
+  const added = await db
+    .insert(eventStaff)
+    .values({ eventId: event.id, userId: person.id })
+    .onConflictDoNothing()
+    .returning();
+  if (added.length === 0) return new Repeated(member);
+
+  announceLink(request, event.id, person.id);
+  if (event.status === 'published') {
+    await notify(request, [person.id], {
+      title: `You are staff at ${event.title}`,
+      body: 'You can check people in and mark attendance from the Console tab.',
+      target: links.eventConsole(event.id),
+    });
+  }
+  return member;
+}
+
+export async function removeStaff(
+  request: Request<'DELETE /events/:id/staff/:userId'>,
+): Promise<Result<'DELETE /events/:id/staff/:userId'>> {
+  const { db, event, params, services } = request;
+  await db.delete(eventStaff).where(and(eq(eventStaff.eventId, event.id), eq(eventStaff.userId, params.userId)));
+  announceLink(request, event.id, params.userId);
+  request.afterCommit(() => services.sockets.io.in(userRoom(params.userId)).socketsLeave(`door:${event.id}`));
+  return {};
+}
