@@ -1,3 +1,5 @@
+import { useUnread } from '@/stores/unread';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useUnread((unread) => unread.notifications);
 }
