@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { eventStaff } from '../../backend/src/domains/attendees/tables';
 import { test } from '../support/camera';
 import { button, expect, LAPTOP, readyForOffline, shown } from '../support/fixtures';
 
@@ -28,6 +27,7 @@ test("acceptance 3: the organizer's camera reads A's credential screen twice", a
   await camera.show(picture);
   await expect(verdict(door)).toHaveText('Checked inAna Díaz · General');
   await expect(shown(door, '1 of 1 in')).toBeVisible();
+  await expect(shown(a, 'Checked in at 08:52')).toBeVisible();
 
   // Ana takes her phone away, and shows it again a minute later.
   await door.clock.fastForward('01:00');
@@ -68,19 +68,20 @@ test('a queue passes one open scanner, through junk and codes of other kinds, wi
 
 test('with no camera, one box and walk-ins do it all, and the console follows', async ({ server, open }) => {
   const event = await server.createEvent({ capacity: 4 });
-  const [, ben, cho] = [
+  const [ana, ben, cho] = [
     await server.attendee(event, 'Ana Díaz'),
     await server.attendee(event, 'Ben Okoro'),
     await server.attendee(event, 'Cho Min'),
   ];
   await server.attendee(event, 'Margaret Absent');
   const volunteer = await server.signIn('Vera Volunteer');
-  await server.database.db.insert(eventStaff).values({ eventId: event.id, userId: volunteer.id });
+  await server.organizer.ok('POST /events/:id/staff', { params: { id: event.id }, body: { email: volunteer.email } });
   const door = await open(volunteer, doorOf(event));
   const desk = await open(server.organizer, doorOf(event), { viewport: LAPTOP });
   await expect(shown(door, 'The camera is off')).toBeVisible();
 
   await box(door).fill('DIAZ ana');
+  await expect(shown(door, ana.email)).toBeVisible();
   await button(door, 'Check in Ana Díaz').click();
   await expect(verdict(door)).toContainText('Checked inAna Díaz');
   await box(door).fill('margaret');

@@ -17,9 +17,11 @@ import {
   useApiList,
   useApiQuery,
 } from './use-api';
-import { useSignal, useTopic } from './use-live';
+import { useDebounced } from './use-debounced';
+import { useOnline, useSignal, useTopic } from './use-live';
 
 const SYNC_EVERY_MS = 20_000;
+const SEARCH_WAIT_MS = 120;
 const MAX_MATCHES = 20;
 
 const doorPaths = (eventId: string): string[] => [`/events/${eventId}/door`, `/events/${eventId}/registrations`];
@@ -39,7 +41,7 @@ export function useDoorStatus(id: string): Loadable<Reply<'GET /events/:id/door'
 export function useDoor(id: string): Door {
   const focused = useIsFocused();
   useQuery({
-    queryKey: [...keyOf('GET /events/:id/door-list', { params: { id } }), 'sync'],
+    queryKey: keyOf('GET /events/:id/door-list', { params: { id } }),
     queryFn: () => syncDoorList(id).then(() => null),
     refetchInterval: focused && SYNC_EVERY_MS,
     staleTime: 0,
@@ -67,16 +69,26 @@ export interface DoorSearch {
   hasMore: boolean;
 }
 
-/** The saved list answers each keystroke at once. */
+/** The saved list answers each keystroke at once. The server's fuller answer takes its place when it comes. */
 export function useDoorSearch(id: string, text: string): DoorSearch {
   const { list } = useSavedDoor(id);
+  const online = useOnline();
+  const q = useDebounced(text, SEARCH_WAIT_MS);
+  const found = useApiQuery(
+    'GET /events/:id/registrations',
+    { params: { id }, query: { q } },
+    { enabled: online && q !== '', staleTime: 0 },
+  );
+  const fromServer = online && q === text ? found.data?.items : undefined;
   const read = readCode(text);
   const byCode = read.kind === 'short' ? findGuests(list, { digest: codeDigest(id, read.code) }) : [];
-  const matches = [...byCode, ...searchGuests(list, text, MAX_MATCHES + 1)];
+  const byWords: Match[] = fromServer ?? searchGuests(list, text, MAX_MATCHES + 1);
+  const matches = [...byCode.filter((guest) => !byWords.some((match) => match.id === guest.id)), ...byWords];
+  const namesOnly = !online || (!fromServer && found.error !== null);
   return {
     matches: matches.slice(0, MAX_MATCHES),
-    waiting: false,
-    namesOnly: true,
+    waiting: !namesOnly && !fromServer,
+    namesOnly,
     hasMore: matches.length > MAX_MATCHES,
   };
 }
@@ -106,12 +118,9 @@ export function useScanLog(id: string, enabled: boolean): Loadable<LoggedScan[]>
 }
 
 export function useNotArrived(id: string, enabled: boolean): Loadable<Match[]> {
-  const list = useApiQuery('GET /events/:id/door-list', { params: { id } }, { enabled, staleTime: 0 });
-  const people = list.data?.people.map(([personId, name, type, checkedInAt]) => ({
-    id: personId,
-    name,
-    type,
-    checkedInAt,
-  }));
-  return { ...list, data: people?.filter(({ checkedInAt }) => checkedInAt === null) };
+  return useApiList(
+    'GET /events/:id/registrations',
+    { params: { id }, query: { status: 'registered' } },
+    { enabled, staleTime: 0 },
+  );
 }

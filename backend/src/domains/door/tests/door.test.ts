@@ -4,14 +4,13 @@ import { codeDigest, partOf, stampOf } from '@event-companion/contract/shared/do
 import { expect, test } from 'vitest';
 import { hasPostgres, serverForFile } from '../../../../testing';
 import { pdfPages, pdfText } from '../../../../testing/pdf-text';
-import { eventStaff } from '../../attendees/tables';
 
 const server = serverForFile();
 
 async function door(fields: Parameters<typeof server.createEvent>[0] = {}) {
   const [event, volunteer] = [await server.createEvent(fields), await server.signIn('Vera Volunteer')];
   const params = { id: event.id };
-  await server.database.db.insert(eventStaff).values({ eventId: event.id, userId: volunteer.id });
+  await server.organizer.ok('POST /events/:id/staff', { params, body: { email: volunteer.email } });
   return {
     event,
     params,
@@ -23,7 +22,7 @@ async function door(fields: Parameters<typeof server.createEvent>[0] = {}) {
   };
 }
 
-test('with 7 of 14 scanned, the counter, the list and the chart all say 7; staff cannot export', async () => {
+test('with 7 of 14 scanned, the counter, the lists, the chart and the export all say 7; staff cannot export', async () => {
   const { event, params, volunteer, admit } = await door();
   const people = await Promise.all(Array.from({ length: 14 }, () => server.attendee(event)));
   for (const [index, { registration }] of people.slice(0, 8).entries()) {
@@ -35,11 +34,15 @@ test('with 7 of 14 scanned, the counter, the list and the chart all say 7; staff
   expect(await volunteer.ok('GET /events/:id/door', { params })).toMatchObject({ registered: 14, checkedIn: 7 });
   const saved = await volunteer.ok('GET /events/:id/door-list', { params });
   expect(saved.people.filter((person) => person[3] !== null)).toHaveLength(7);
+  const query = { status: 'checked_in' } as const;
+  expect((await volunteer.ok('GET /events/:id/registrations', { params, query })).items).toHaveLength(7);
+  const csv = await server.organizer.call('GET /events/:id/registrations.csv', { params });
+  expect(csv.bytes.toString().match(/08:0\d|09:0\d/g)).toHaveLength(7);
   expect((await server.organizer.ok('GET /events/:id/arrivals', { params })).periods).toEqual([
     { from: '2027-03-18T08:00:00.000Z', count: 5 },
     { from: '2027-03-18T08:05:00.000Z', count: 2 },
   ]);
-  for (const route of ['door-list.pdf', 'scans'] as const)
+  for (const route of ['registrations.csv', 'door-list.pdf', 'scans'] as const)
     expect((await volunteer.call(`GET /events/:id/${route}`, { params })).status).toBe(403);
 });
 
