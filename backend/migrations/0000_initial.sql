@@ -263,6 +263,14 @@ CREATE TABLE "session_ratings" (
 	"value" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "event_waitlist" (
+	"ticket" bigserial PRIMARY KEY NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"consent_text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "registrations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -436,6 +444,8 @@ ALTER TABLE "polls" ADD CONSTRAINT "polls_event_id_events_id_fk" FOREIGN KEY ("e
 ALTER TABLE "polls" ADD CONSTRAINT "polls_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_ratings" ADD CONSTRAINT "session_ratings_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_ratings" ADD CONSTRAINT "session_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_waitlist" ADD CONSTRAINT "event_waitlist_subject_id_events_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_waitlist" ADD CONSTRAINT "event_waitlist_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resources" ADD CONSTRAINT "resources_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -496,6 +506,8 @@ CREATE INDEX "poll_responses_user_id_index" ON "poll_responses" USING btree ("us
 CREATE INDEX "polls_event_id_index" ON "polls" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_rating_per_session" ON "session_ratings" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "session_ratings_user_id_index" ON "session_ratings" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "event_waitlist_user_id_subject_id_index" ON "event_waitlist" USING btree ("user_id","subject_id");--> statement-breakpoint
+CREATE INDEX "event_waitlist_subject_id_ticket_index" ON "event_waitlist" USING btree ("subject_id","ticket");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_registration" ON "registrations" USING btree ("event_id","user_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE UNIQUE INDEX "registrations_short_code" ON "registrations" USING btree ("event_id","short_code");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
