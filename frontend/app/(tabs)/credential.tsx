@@ -1,33 +1,52 @@
+import { links } from '@event-companion/contract/shared/links';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { NextSession } from '@/components/bookings/next-session';
+import { PushBanner } from '@/components/notifications/push-banner';
+import { CredentialCard } from '@/components/registrations/credential-card';
 import { Screen } from '@/components/shell/screen';
-import { Card } from '@/components/ui/card';
-import { List } from '@/components/ui/list';
-import { QrCode } from '@/components/ui/qr-code';
-import { Heading, Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/use-account';
+import { Button } from '@/components/ui/button';
+import { Chips } from '@/components/ui/choices';
+import { Empty, Loaded } from '@/components/ui/states';
+import { useNow } from '@/hooks/use-now';
 import { useMyRegistrations } from '@/hooks/use-registrations';
+import { takesRegistrations } from '@/utils/event-status';
+import { goTo } from '@/utils/navigate';
 
 export default function CredentialRoute(): ReactNode {
-  const { name } = useMe();
+  const asked = useLocalSearchParams<{ event?: string }>().event;
   const registrations = useMyRegistrations();
+  const now = useNow();
+  const all = [...(registrations.data ?? [])].sort((a, b) => a.event.startsAt.localeCompare(b.event.startsAt));
+  const shown =
+    all.find(({ eventId }) => eventId === asked) ??
+    all.find(({ status, event }) => status !== 'cancelled' && takesRegistrations(event, now)) ??
+    all.at(-1);
+  const options = all.map(({ event }) => ({ value: event.id, label: event.title }));
   return (
-    <Screen kind="tab" title="My credential" scroll={false}>
-      <List
-        query={registrations}
-        items={registrations.data}
-        empty={{ icon: 'qr-code-outline', title: 'No credential yet', message: 'Register for an event to get one.' }}
-        renderItem={({ event, qrToken }) => (
-          <Card outlined>
-            <Text variant="label" centered>
-              {event.title}
-            </Text>
-            <Heading variant="display" centered>
-              {name}
-            </Heading>
-            <QrCode value={qrToken} size={280} label="Credential QR code" />
-          </Card>
-        )}
-      />
+    <Screen kind="tab" title="My credential" column="form">
+      <Loaded query={registrations}>
+        {() =>
+          shown ? (
+            <>
+              {all.length > 1 && (
+                <Chips
+                  label="Event"
+                  options={options}
+                  value={shown.eventId}
+                  onChange={(event) => router.setParams({ event })}
+                />
+              )}
+              <CredentialCard registration={shown} />
+              <NextSession eventId={shown.eventId} />
+              <Button look="secondary" icon="scan-outline" label="Scan a code" onPress={() => goTo(links.scan)} />
+              <PushBanner />
+            </>
+          ) : (
+            <Empty icon="qr-code-outline" title="No credential yet" message="Register for an event to get one." />
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }

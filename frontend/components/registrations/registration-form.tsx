@@ -1,6 +1,7 @@
 import type { Event } from '@event-companion/contract';
-import { links } from '@event-companion/contract/shared/links';
+import { isAppPath, links } from '@event-companion/contract/shared/links';
 import { timeSpan } from '@event-companion/contract/shared/local-time';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { jobLine } from '@/components/accounts/profile-header';
 import { CheckField } from '@/components/form/check-field';
@@ -13,6 +14,7 @@ import { replaceWith } from '@/utils/navigate';
 
 export function RegistrationForm({ event }: { event: Event }): ReactNode {
   const me = useMe();
+  const { next } = useLocalSearchParams<{ next?: string }>();
   const register = useRegister(event.id);
   const form = useForm({ consent: false }, register.error);
   return (
@@ -22,7 +24,7 @@ export function RegistrationForm({ event }: { event: Event }): ReactNode {
       action={register}
       submitLabel="Confirm registration"
       onSubmit={() => register.run({ params: { id: event.id }, body: { consent: form.values.consent as true } })}
-      onSaved={() => replaceWith(links.credential(event.id))}
+      onSaved={() => replaceWith(next && isAppPath(next) ? next : links.credential(event.id))}
     >
       <FactTile label={timeSpan(event, event)} value={event.title} />
       <FactTile label={jobLine(me) || me.email} value={me.name} />

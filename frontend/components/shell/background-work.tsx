@@ -1,9 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { ShareRequest } from '@/components/leads/share-request';
-import { usePollQueue } from '@/hooks/use-poll-queue';
 import { usePushDelivery } from '@/hooks/use-push-delivery';
 import { useLiveUpdates } from '@/hooks/use-server-link';
-import { useSessionReminders } from '@/hooks/use-session-reminders';
 import { useTouchDelivery } from '@/hooks/use-sponsor-results';
 import { prepareOfflineStart } from '@/services/offline-start';
 
@@ -11,8 +9,6 @@ import { prepareOfflineStart } from '@/services/offline-start';
 export default function BackgroundWork(): ReactNode {
   useLiveUpdates();
   usePushDelivery();
-  useSessionReminders();
-  usePollQueue();
   useTouchDelivery();
   useEffect(prepareOfflineStart, []);
   return <ShareRequest />;
