@@ -12,7 +12,6 @@ import { useLaterCode } from '@/hooks/use-later-code';
 const firstRoutes = require.context('./app', true, /^\.\/(\(tabs\)\/)?(_layout|index|credential)\.tsx$/);
 
 /** Written by `metro.config.js`, since listing the routes here would bundle them here. */
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- the file does not exist until Metro starts
 const routeFiles = require('./.expo/route-files.json') as string[];
 
 function laterRoute(file: string): { default: ComponentType } {

@@ -1,4 +1,3 @@
-/* global __dirname */
 const { mkdirSync, readdirSync, writeFileSync } = require('node:fs');
 const { join, sep } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
