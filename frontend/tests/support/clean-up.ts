@@ -1,6 +1,7 @@
 import { cleanup, configure } from '@testing-library/react-native';
 import { reachability } from '@/services/reachability';
 import { forgetAccount, useAccount } from '@/stores/account';
+import { notificationCentre } from './notification-centre';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -13,4 +14,5 @@ afterEach(async () => {
   await forgetAccount();
   useAccount.setState({ restored: false });
   reachability.set(true);
+  notificationCentre.reset();
 });

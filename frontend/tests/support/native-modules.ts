@@ -16,3 +16,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key: string) => void keychain.delete(key)),
   };
 });
+jest.mock('expo-notifications', () => require('./notification-centre').expoNotifications);
