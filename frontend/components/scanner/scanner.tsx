@@ -1,10 +1,11 @@
 import { lazy, type ReactNode, Suspense } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { cameraSupport } from '@/services/camera-support';
 import { useIsFocused } from '@/services/navigation';
 import { colors, radius } from '@/styles/tokens';
-import type { ViewfinderProps } from './viewfinder';
+import { Viewfinder, type ViewfinderProps } from './viewfinder';
 
-const Viewfinder = lazy(() => import('./viewfinder'));
+const ReadyViewfinder = lazy(() => cameraSupport.prepare().then(() => ({ default: Viewfinder })));
 
 /** The app's one QR scanner. Put a `VerdictBanner` under it, and a `CodeEntry` or a search for when it cannot read. */
 export function Scanner({ style, ...props }: ViewfinderProps & { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -12,7 +13,7 @@ export function Scanner({ style, ...props }: ViewfinderProps & { style?: StylePr
   const focused = useIsFocused();
   return (
     <View role="group" aria-label="QR scanner" style={[styles.frame, style]}>
-      <Suspense>{focused && <Viewfinder {...props} />}</Suspense>
+      <Suspense>{focused && <ReadyViewfinder {...props} />}</Suspense>
     </View>
   );
 }

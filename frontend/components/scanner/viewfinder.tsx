@@ -11,8 +11,6 @@ import { cameraSupport } from '@/services/camera-support';
 import { colors, radius, space } from '@/styles/tokens';
 import { HeldCodes } from '@/utils/held-codes';
 
-cameraSupport.prepare();
-
 export interface ViewfinderProps {
   /** Called once for each showing of a QR code, however long it is held in view. */
   onCode: (text: string) => unknown;
@@ -78,10 +76,7 @@ function Preview({ onCode, paused, onFailure }: ViewfinderProps & { onFailure: (
   );
 }
 
-export default function Viewfinder({
-  fallback = 'You can type the code instead.',
-  ...props
-}: ViewfinderProps): ReactNode {
+export function Viewfinder({ fallback = 'You can type the code instead.', ...props }: ViewfinderProps): ReactNode {
   const { access, ask } = useCameraAccess();
   const [failed, setFailed] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
