@@ -18,7 +18,7 @@ test('acceptance 4 and 5: a clash and a full session are refused', async ({ serv
   await expect(button(page, 'Cancel Keynote')).toBeVisible();
   await button(page, 'Reserve Workshop').click();
   await expect(shown(page, 'Clashes with Keynote')).toBeVisible();
-  await button(page, 'Not now').click();
+  await button(page, 'Keep my seat').click();
   await button(page, 'Reserve Mentoring').click();
   await expect(shown(page, 'No seats left.')).toBeVisible();
   expect((await ana.ok('GET /events/:id/bookings/mine', { params })).items).toHaveLength(1);

@@ -25,3 +25,8 @@ export function deviceZone(time: string | number): EventZone {
   const date = new Date(time);
   return { timezone: 'local', utcOffsets: [{ from: date.toISOString(), minutes: -date.getTimezoneOffset() }] };
 }
+
+/** `10:00–11:00 · Hall A`, leaving out what is absent. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -14,7 +14,7 @@ export default function MyAgendaRoute(): ReactNode {
       <List
         query={agendas}
         items={rows}
-        renderItem={({ session, event }) => <SessionRow session={session} zone={event} />}
+        renderItem={({ session, event }) => <SessionRow session={session} event={event} />}
         empty={{
           icon: 'time-outline',
           title: 'Nothing reserved yet.',

@@ -10,5 +10,5 @@ export function NextSession({ eventId }: { eventId: string }): ReactNode {
   const next = agenda?.entries.find(
     ({ session, booking, speaking }) => (booking || speaking) && !session.cancelled && now < Date.parse(session.endsAt),
   );
-  return agenda && next ? <SessionRow session={next.session} zone={agenda.event} /> : null;
+  return agenda && next ? <SessionRow session={next.session} event={agenda.event} /> : null;
 }

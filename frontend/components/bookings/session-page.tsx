@@ -23,7 +23,7 @@ export function SessionPage({ session }: { session: SessionDetail }): ReactNode 
       <Heading variant="title">{session.title}</Heading>
       {event && <FactTile label={zoneNote(event) ?? 'Time'} value={timeSpan(session, event)} />}
       <FactTile label="Room" value={session.room} />
-      <SeatControl session={session} />
+      {event && <SeatControl session={session} event={event} />}
       {session.sponsorId && <SponsoredBy eventId={eventId} sponsorId={session.sponsorId} />}
       {session.description ? <Text>{session.description}</Text> : null}
       <MenuGroup title="Speakers">

@@ -64,7 +64,7 @@ export default function AgendaRoute(): ReactNode {
               items={shown}
               renderItem={(session, index) => (
                 <Column>
-                  <SessionRow session={session} zone={zone} />
+                  <SessionRow session={session} event={zone} />
                   {index % 5 === 4 && <SponsorSlot eventId={id} place="agenda" index={(index - 4) / 5} />}
                 </Column>
               )}
