@@ -10,7 +10,7 @@ import { authTokens, users } from './tables';
 const HOUR_MS = 3_600_000;
 const LIFETIME_MS = 90 * 24 * HOUR_MS;
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 
 const holderOf = prepared('auth_token_holder', (db) =>
   db
