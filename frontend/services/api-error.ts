@@ -23,6 +23,11 @@ export class ApiError extends Error {
     return this.status === 0;
   }
 
+  /** The same call may well succeed later: there was no answer, or the server was busy or failing. */
+  get isPassing(): boolean {
+    return this.isOffline || this.status >= 429;
+  }
+
   /** The record is gone or no longer ours to see, so a saved copy must not be shown either. */
   get isDenial(): boolean {
     return this.status === 403 || this.status === 404;

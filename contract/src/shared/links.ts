@@ -29,7 +29,9 @@ export const links = {
   sponsor: (id: string) => `/sponsors/${id}` as const,
   sponsorWorkspace: (id: string) => `/sponsors/${id}/leads` as const,
   enquiry: (id: string) => `/console/enquiries/${id}` as const,
-  poll: (id: string) => `/polls/${id}` as const,
+  /** Given its event, a poll that was only ever listed opens offline too. */
+  poll: (id: string, eventId?: string) => `/polls/${id}${eventId ? `?event=${eventId}` : ''}` as const,
+  pollReport: (id: string) => `/console/polls/${id}` as const,
   /** Someone's card. Without a connection it needs the event at which they are listed. */
   person: (id: string, eventId?: string) => `/people/${id}${eventId ? `?event=${eventId}` : ''}` as const,
   reports: '/console/reports',

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { ShareRequest } from '@/components/leads/share-request';
+import { useResponseDelivery } from '@/hooks/use-poll-queue';
 import { usePushDelivery } from '@/hooks/use-push-delivery';
 import { useLiveUpdates } from '@/hooks/use-server-link';
 import { useTouchDelivery } from '@/hooks/use-sponsor-results';
@@ -9,6 +10,7 @@ import { prepareOfflineStart } from '@/services/offline-start';
 export default function BackgroundWork(): ReactNode {
   useLiveUpdates();
   usePushDelivery();
+  useResponseDelivery();
   useTouchDelivery();
   useEffect(prepareOfflineStart, []);
   return <ShareRequest />;

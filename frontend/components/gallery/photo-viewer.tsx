@@ -1,0 +1,113 @@
+import type { Photo } from '@event-companion/contract';
+import { type ReactNode, useRef, useState } from 'react';
+import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Ink } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Picture } from '@/components/ui/picture';
+import { Text } from '@/components/ui/text';
+import { useArrowKeys } from '@/hooks/use-arrow-keys';
+import { colors, space } from '@/styles/tokens';
+
+interface Props {
+  photos: Photo[];
+  startAt: number;
+  /** Set while the gallery has further pages. */
+  loadMore?: () => void;
+  onClose: () => void;
+}
+
+/** One photo at a time on the whole screen, turned by a swipe, the buttons or the arrow keys. */
+export function PhotoViewer({ photos: latest, startAt, loadMore, onClose }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const pager = useRef<FlatList<Photo>>(null);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [position, setPosition] = useState(startAt);
+  // Photos that arrive meanwhile go first in the gallery, and would push the one being looked at aside.
+  const [firstId] = useState(latest[0]?.id);
+  const photos = latest.slice(
+    Math.max(
+      0,
+      latest.findIndex(({ id }) => id === firstId),
+    ),
+  );
+  const index = Math.min(position, photos.length - 1);
+
+  function turn(step: number): void {
+    const next = index + step;
+    if (!photos[next]) return;
+    setPosition(next);
+    pager.current?.scrollToIndex({ index: next, animated: false });
+  }
+  useArrowKeys(turn);
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label="Photo"
+    >
+      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Ink value={colors.onTeal}>
+          <Row style={[styles.bar, styles.top]}>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <View testID="photo-stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+            {width > 0 && (
+              <FlatList
+                key={width}
+                ref={pager}
+                testID="photo-pager"
+                horizontal
+                pagingEnabled
+                showsHorizontalScrollIndicator={false}
+                data={photos}
+                keyExtractor={({ id }) => id}
+                initialScrollIndex={index}
+                initialNumToRender={1}
+                windowSize={5}
+                getItemLayout={(_, at) => ({ index: at, length: width, offset: at * width })}
+                scrollEventThrottle={32}
+                onScroll={({ nativeEvent }) =>
+                  setPosition(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+                }
+                onEndReached={loadMore}
+                onEndReachedThreshold={3}
+                renderItem={({ item, index: at }) => (
+                  <Picture
+                    url={item.url}
+                    width={Math.min(width, (height * item.width) / item.height)}
+                    alt={`Photo ${at + 1}`}
+                    fit="contain"
+                    style={{ width, height }}
+                  />
+                )}
+              />
+            )}
+          </View>
+          <Row gap="xl" style={styles.bar}>
+            <IconButton icon="chevron-back" label="Previous photo" disabled={index === 0} onPress={() => turn(-1)} />
+            <Text role="status" variant="control" color={colors.onTeal}>
+              {`${index + 1} of ${photos.length}${loadMore ? '+' : ''}`}
+            </Text>
+            <IconButton
+              icon="chevron-forward"
+              label="Next photo"
+              disabled={index === photos.length - 1}
+              onPress={() => turn(1)}
+            />
+          </Row>
+        </Ink>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.camera },
+  stage: { flex: 1 },
+  bar: { justifyContent: 'center', padding: space.sm },
+  top: { justifyContent: 'flex-end' },
+});
