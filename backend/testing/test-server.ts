@@ -8,6 +8,7 @@ import { type AppOptions, buildApp } from '../src/build-app';
 import type { Database } from '../src/core/database';
 import type { Dependencies, Settings } from '../src/core/services';
 import { isOwnHost } from '../src/local/host-check';
+import type { Sample } from '../src/local/sample';
 import { LOCAL_ORGANIZER, standInIdentity } from '../src/local/stand-in-identity';
 import { openTestDatabase } from './databases';
 import { freePort } from './free-port';
@@ -87,6 +88,19 @@ export class TestServer {
     return this.organizer.ok('POST /events', {
       body: { ...defaults, startsAt: '2027-03-18T09:00', endsAt: '2027-03-19T17:00', ...fields },
     });
+  }
+
+  /**
+   * Adds the congress of `--sample`, live at `now`. Sign in to it as attendee, organizer, staff, speaker or sponsor
+   * at example.org.
+   */
+  async fillSample(): Promise<Sample> {
+    const { fillSample } = await import('../src/local/sample');
+    const { app, now } = this;
+    const setClock = (time: Date | undefined): void => void (this.now = time);
+    return fillSample({ app, now: now ?? new Date(), homeZone: 'Europe/Madrid', setClock }).finally(() =>
+      setClock(now),
+    );
   }
 
   /** Someone new, registered for the event. */

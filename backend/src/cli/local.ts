@@ -17,6 +17,8 @@ export interface LocalOptions {
   port: number;
   dataDir?: string;
   memory?: boolean;
+  /** Comes with `memory`, so the sample never meets real data. */
+  sample?: boolean;
   databaseUrl?: string;
   lan?: boolean;
 }
@@ -47,7 +49,7 @@ export async function runLocal(options: LocalOptions): Promise<void> {
   const region = process.env.PHONE_REGION?.toUpperCase() ?? '';
   const settings: Settings = {
     mode: 'local',
-    chapterName: process.env.CHAPTER_NAME || 'Event Companion',
+    chapterName: process.env.CHAPTER_NAME || (options.sample ? 'Project Leaders Chapter' : 'Event Companion'),
     publicUrl: `http://${options.lan ? lanAddress() : 'localhost'}:${options.port}`,
     organizerEmails: [LOCAL_ORGANIZER],
     phoneRegion: isSupportedCountry(region) ? region : undefined,
@@ -55,10 +57,18 @@ export async function runLocal(options: LocalOptions): Promise<void> {
   const storage = { dataDir, databaseUrl: options.databaseUrl };
   const database = options.memory ? await openInMemory() : await openDatabase(storage, { mode: 'local' });
   const files = diskStore(mediaDirOf(storage));
+  let sampleTime: Date | undefined;
   const app = await buildApp(
-    { settings, database, files, verifyIdentity: standInIdentity, clock: () => new Date() },
+    { settings, database, files, verifyIdentity: standInIdentity, clock: () => sampleTime ?? new Date() },
     { webRoot: WEB_BUILD_DIR, acceptsHost: isOwnHost, logLevel: 'warn', shareSignals: signalsOf(storage) },
   );
+  if (options.sample) {
+    console.log('Making up a congress…');
+    const { fillSample } = await import('../local/sample');
+    const homeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    await fillSample({ app, homeZone, now: new Date(), setClock: (time) => (sampleTime = time) });
+    sampleTime = undefined;
+  }
   await listenUntilStopped(app, database, options.lan ? '0.0.0.0' : '127.0.0.1', options.port);
   console.log(`Event Companion is running at ${settings.publicUrl}`);
 }
