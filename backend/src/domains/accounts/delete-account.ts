@@ -3,20 +3,19 @@ import type { Context } from '../../core/context';
 import type { Request, Result } from '../../core/domain';
 import { signedOut } from '../../core/refusal';
 import { userRoom } from '../../core/sockets';
-import { findMedia, removeMedia } from '../media/public';
+import { removeUnusedMedia, uploadsBy } from '../media/public';
 import { lockOrganizers, requireAnotherOrganizer } from './organizers';
 import { type UserRow, users } from './tables';
-
-/** A profile may point at any upload, so only one that this person made is theirs to take away. */
-export async function removeOwnPhoto(context: Context, { id, photoUrl }: UserRow): Promise<void> {
-  if (photoUrl && (await findMedia(context, photoUrl))?.uploaderId === id) await removeMedia(context, photoUrl);
-}
 
 /** The caller holds the row's lock, which keeps new rows from referring to the person after a domain has cleaned up. */
 export async function erasePerson(context: Context, user: UserRow): Promise<void> {
   for (const cleanUp of context.services.deletionHooks) await cleanUp(context, user);
-  await removeOwnPhoto(context, user);
+  const uploads = await uploadsBy(context, user.id);
+  // Anyone can point their profile at a picture that they have seen, and that must not keep this person's face here.
+  if (user.photoUrl && uploads.includes(user.photoUrl))
+    await context.db.update(users).set({ photoUrl: null }).where(eq(users.photoUrl, user.photoUrl));
   await context.db.delete(users).where(eq(users.id, user.id));
+  await removeUnusedMedia(context, uploads);
   context.afterCommit(() => context.services.sockets.drop(userRoom(user.id)));
 }
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { only } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { toE164 } from '../../core/phones';
+import { findMedia, removeUnusedMedia } from '../media/public';
 import { endAuthToken } from './auth-tokens';
 import { deleteAccount } from './delete-account';
 import { appointOrganizer, listOrganizers, removeOrganizer } from './organizers';
@@ -16,6 +17,9 @@ async function saveProfile(request: Request<'PATCH /me'>): Promise<Result<'PATCH
   const current = only(await db.select().from(users).where(eq(users.id, user.id)).for('no key update'));
   const changes = { ...body, phone, ...searchColumns({ ...current, ...body }), profileComplete: true };
   const saved = only(await db.update(users).set(changes).where(eq(users.id, user.id)).returning());
+  const replaced = current.photoUrl === saved.photoUrl ? null : current.photoUrl;
+  if (replaced && (await findMedia(request, replaced))?.uploaderId === user.id)
+    await removeUnusedMedia(request, replaced);
   request.markStale([user.id], '/me');
   return presentUser(request, saved);
 }

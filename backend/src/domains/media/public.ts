@@ -1,6 +1,7 @@
 import { PICTURE_WIDTHS } from '@event-companion/contract/shared/media';
 import { API_PREFIX } from '@event-companion/contract/shared/paths';
 import { eq, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { invalid } from '../../core/refusal';
 import { type MediaRow, media } from './tables';
@@ -17,24 +18,48 @@ export async function findMedia({ db }: Context, url: string): Promise<MediaRow 
   return row;
 }
 
-/** Deletes an upload, and after commit its files in every size. */
-export async function removeMedia(context: Context, url: string): Promise<void> {
-  const name = nameIn(url);
-  await context.db.delete(media).where(eq(media.name, name));
-  const names = [name, ...PICTURE_WIDTHS.map((width) => sizedName(name, width))];
-  context.afterCommit(() => Promise.all(names.map((file) => context.services.files.remove(file))));
+/** Deletes uploads, and after commit their files in every size. */
+async function removeMedia(context: Context, names: string[]): Promise<void> {
+  await context.db.delete(media).where(isAnyOf(media.name, names));
+  context.afterCommit(async () => {
+    for (const name of names) {
+      const files = [name, ...PICTURE_WIDTHS.map((width) => sizedName(name, width))];
+      await Promise.all(files.map((file) => context.services.files.remove(file)));
+    }
+  });
 }
 
-/** Deletes an upload unless a record still refers to it. Any text column whose name ends in `url` may do so. */
-export async function removeUnusedMedia(context: Context, url: string): Promise<void> {
-  const { rows: places } = await context.db.execute<{ holder: string; field: string }>(sql`
-    select table_name::text as holder, column_name::text as field from information_schema.columns
-    where table_schema = current_schema() and data_type = 'text' and column_name like '%url'`);
-  const uses = places.map(
-    ({ holder, field }) => sql`select 1 from ${sql.identifier(holder)} where ${sql.identifier(field)} = ${url}`,
-  );
-  const { rows } = await context.db.execute(sql`${sql.join(uses, sql` union all `)} limit 1`);
-  if (rows.length === 0) await removeMedia(context, url);
+/**
+ * Which of these addresses a record refers to: in a text column whose name ends in `url`, or as the `url` of an item in
+ * a JSON column. The columns come from the catalogue, so no table can be forgotten.
+ */
+async function usedAmong({ db }: Context, urls: string[]): Promise<Set<string>> {
+  const { rows: places } = await db.execute<{ holder: string; field: string; json: boolean }>(sql`
+    select table_name::text as holder, column_name::text as field, data_type = 'jsonb' as json
+    from information_schema.columns
+    where table_schema = current_schema() and (data_type = 'jsonb' or (data_type = 'text' and column_name like '%url'))`);
+  const references = places.map(({ holder, field, json }) => {
+    const column = sql.identifier(field);
+    const url = json ? sql`jsonb_path_query(${column}, '$[*].url') #>> '{}'` : column;
+    return sql`select ${url} as url from ${sql.identifier(holder)}`;
+  });
+  const { rows } = await db.execute<{ url: string }>(sql`
+    select distinct url from (${sql.join(references, sql` union all `)}) as referred
+    where url in (select json_array_elements_text(${JSON.stringify(urls)}::text::json))`);
+  return new Set(rows.map(({ url }) => url));
+}
+
+/** Deletes those of these uploads that no record refers to any more. */
+export async function removeUnusedMedia(context: Context, urls: string | string[]): Promise<void> {
+  const candidates = [urls].flat();
+  if (candidates.length === 0) return;
+  const used = await usedAmong(context, candidates);
+  await removeMedia(context, candidates.filter((url) => !used.has(url)).map(nameIn));
+}
+
+export async function uploadsBy({ db }: Context, userId: string): Promise<string[]> {
+  const rows = await db.select({ name: media.name }).from(media).where(eq(media.uploaderId, userId));
+  return rows.map(({ name }) => urlOf(name));
 }
 
 /** The size of an uploaded picture. A document or a lost upload is refused under the name `field`. */

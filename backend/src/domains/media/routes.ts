@@ -45,7 +45,13 @@ async function storeUpload({
       : { ...(await toStoredPicture(upload.bytes, kind)), extension: 'webp', type: 'image/webp', downloadName: null };
   const name = `${randomUUID()}.${extension}`;
   await services.files.write(name, bytes);
-  await db.insert(media).values({ ...facts, name, uploaderId: user.id, sizeBytes: bytes.length, createdAt: now });
+  try {
+    await db.insert(media).values({ ...facts, name, uploaderId: user.id, sizeBytes: bytes.length, createdAt: now });
+  } catch (error) {
+    // Nothing would ever remove a file that has no row, as when the account was deleted during the upload.
+    await services.files.remove(name);
+    throw error;
+  }
   return { ...facts, url: urlOf(name), sizeBytes: bytes.length };
 }
 

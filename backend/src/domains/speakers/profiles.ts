@@ -6,8 +6,9 @@ import type { Caller, Request, Result } from '../../core/domain';
 import { wholeList } from '../../core/paging';
 import { forbidden, invalid, notFound } from '../../core/refusal';
 import { ensurePerson } from '../accounts/public';
-import { users } from '../accounts/tables';
+import { type UserRow, users } from '../accounts/tables';
 import type { EventRow } from '../events/tables';
+import { removeUnusedMedia } from '../media/public';
 import { readSessions, reviseProgramme } from '../sessions/public';
 import { sessions, sessionSpeakers } from '../sessions/tables';
 import { type SpeakerRow, speakers } from './tables';
@@ -118,4 +119,16 @@ export async function deleteSpeaker(request: Request<'DELETE /speakers/:id'>): P
     gone.map((speaker) => speaker.userId),
   );
   return {};
+}
+
+/** A linked profile holds the person's name, photo and own words, so it goes with their account. Its sessions stay. */
+export async function removeOwnProfiles(context: Context, user: UserRow): Promise<void> {
+  const { db } = context;
+  const own = await db.select().from(speakers).where(eq(speakers.userId, user.id)).orderBy(speakers.eventId);
+  for (const { eventId } of own) await reviseProgramme(context, eventId);
+  await db.delete(speakers).where(eq(speakers.userId, user.id));
+  await removeUnusedMedia(
+    context,
+    own.flatMap(({ photoUrl }) => photoUrl ?? []),
+  );
 }

@@ -1,12 +1,20 @@
 import { eq, sql } from 'drizzle-orm';
 import { type Domain, handle } from '../../core/domain';
 import { sessionSpeakers } from '../sessions/tables';
-import { changeSpeaker, createSpeaker, deleteSpeaker, listSpeakers, presentSpeaker } from './profiles';
+import {
+  changeSpeaker,
+  createSpeaker,
+  deleteSpeaker,
+  listSpeakers,
+  presentSpeaker,
+  removeOwnProfiles,
+} from './profiles';
 import { answerQuestion, askQuestion, hideQuestion, listQuestions } from './questions';
 import { questions, speakers } from './tables';
 
 export const speakersDomain: Domain = {
   records: { speakers, questions },
+  beforeAccountDeleted: removeOwnProfiles,
   handlers: [
     handle('GET /events/:id/speakers', listSpeakers),
     handle('POST /events/:id/speakers', createSpeaker),
