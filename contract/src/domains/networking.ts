@@ -22,6 +22,8 @@ const connection = z.object({
   addresseeId: id,
   status: connectionStatus,
   createdAt: instant,
+  /** The latest request, answer or message. */
+  activeAt: instant,
   /** The other person. Their contact details are present only once the connection is accepted. */
   person: personCard.extend({
     email: z.string().optional(),

@@ -1,12 +1,16 @@
 import { links } from '@event-companion/contract/shared/links';
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { paging } from '../../core/paging';
 import { conflict } from '../../core/refusal';
-import { notifyRegistrants } from './public';
+import { notify, registrantIds } from './public';
 import { deviceTokens, notifications } from './tables';
+
+/** An announcement sent again this soon, as after a lost reply, reaches nobody twice. */
+const REPEAT_WINDOW_MS = 5 * 60_000;
 
 const unreadOf = (userId: string): SQL | undefined =>
   and(eq(notifications.userId, userId), isNull(notifications.readAt));
@@ -57,10 +61,24 @@ async function registerDevice({ db, body, user }: Request<'POST /devices'>): Pro
 async function announce(
   request: Request<'POST /events/:id/announcements'>,
 ): Promise<Result<'POST /events/:id/announcements'>> {
-  const { event, body } = request;
+  const { db, event, body, now } = request;
   if (event.status === 'draft') throw conflict('NOT_PUBLISHED', 'Publish the event first.');
   const notice = { title: `${event.title}: ${body.title}`, body: body.body, target: links.event(event.id) };
-  return { recipients: await notifyRegistrants(request, event.id, notice) };
+  const registrants = await registrantIds(request, event.id);
+  const { userId, title, target, createdAt } = notifications;
+  const sameNotice = and(eq(title, notice.title), eq(notifications.body, notice.body), eq(target, notice.target));
+  const lately = gt(createdAt, new Date(now.getTime() - REPEAT_WINDOW_MS));
+  const repeats = await db
+    .select({ userId })
+    .from(notifications)
+    .where(and(isAnyOf(userId, registrants), lately, sameNotice));
+  const told = new Set(repeats.map((row) => row.userId));
+  await notify(
+    request,
+    registrants.filter((id) => !told.has(id)),
+    notice,
+  );
+  return { recipients: registrants.length };
 }
 
 export const notificationsDomain: Domain = {
