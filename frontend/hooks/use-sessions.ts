@@ -17,17 +17,16 @@ export interface SessionDetail extends AgendaSession {
 
 const counted = new WeakMap<SessionSummary, AgendaSession>();
 
+export type SeatCounts = ReadonlyMap<string, SeatCount>;
+
 /** A session whose count is unchanged stays the same object, so its row is not drawn again. */
-function withCounts(sessions: SessionSummary[], counts: SeatCount[] = []): AgendaSession[] {
-  const byId = new Map(counts.map((count) => [count.sessionId, count]));
-  return sessions.map((session) => {
-    const { seatsLeft = null, waiting = 0 } = byId.get(session.id) ?? {};
-    const known = counted.get(session);
-    if (known?.seatsLeft === seatsLeft && known.waiting === waiting) return known;
-    const fresh = { ...session, seatsLeft, waiting };
-    counted.set(session, fresh);
-    return fresh;
-  });
+export function withCount(session: SessionSummary, counts: SeatCounts | undefined): AgendaSession {
+  const { seatsLeft = null, waiting = 0 } = counts?.get(session.id) ?? {};
+  const known = counted.get(session);
+  if (known?.seatsLeft === seatsLeft && known.waiting === waiting) return known;
+  const fresh = { ...session, seatsLeft, waiting };
+  counted.set(session, fresh);
+  return fresh;
 }
 
 /** An event's sessions without seat counts, earliest first. Opening it makes every session readable offline. */
@@ -49,10 +48,9 @@ export function useProgramme(eventId: string | undefined): Loadable<SessionSumma
   return { ...programme, data: programme.data?.sessions };
 }
 
-/** The same with live seat counts. They travel and are saved apart, so a booking never touches the programme. */
-export function useSessions(eventId: string | undefined): Loadable<AgendaSession[]> {
+/** Live seat counts by session. They travel and are saved apart, so a booking never touches the programme. */
+export function useSeatCounts(eventId: string | undefined): Loadable<SeatCounts> {
   const target = { params: { id: eventId ?? '' } };
-  const programme = useProgramme(eventId);
   const seats = useApiQuery('GET /events/:id/seats', target, {
     saved: 'cache',
     enabled: Boolean(eventId),
@@ -67,9 +65,19 @@ export function useSessions(eventId: string | undefined): Loadable<AgendaSession
       (current) => current && { ...current, items: current.items.map((count) => fresh.get(count.sessionId) ?? count) },
     );
   });
-  const [sessions, counts] = [programme.data, seats.data?.items];
+  const items = seats.data?.items;
+  const data = items && new Map(items.map((count) => [count.sessionId, count]));
+  return { ...seats, data };
+}
+
+/** The programme with its live seat counts. */
+export function useSessions(eventId: string | undefined): Loadable<AgendaSession[]> {
+  const programme = useProgramme(eventId);
+  const seats = useSeatCounts(eventId);
+  const [sessions, counts] = [programme.data, seats.data];
+  const data = sessions?.map((session) => withCount(session, counts));
   return {
-    data: sessions && withCounts(sessions, counts),
+    data,
     error: programme.error,
     refetch: () => Promise.all([programme.refetch(), seats.refetch()]),
   };

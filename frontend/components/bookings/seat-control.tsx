@@ -70,19 +70,31 @@ function timingBadge(session: SeatSession, now: number, upNext?: boolean): Badge
   return upNext ? [{ label: 'Up next' }] : [];
 }
 
+interface BadgesProps {
+  session: SeatSession;
+  status: SeatStatus;
+  now: number;
+  upNext?: boolean;
+  grow?: boolean;
+}
+
+export function SeatBadges({ session, status, now, upNext, grow }: BadgesProps): ReactNode {
+  return (
+    <Row wrap grow={grow} gap="xs">
+      {[...status.badges, ...timingBadge(session, now, upNext)].map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
+  );
+}
+
 /** Where the person stands with a session, beside the button that changes it. */
 export function SeatControl({ session, event, upNext }: Props & { upNext?: boolean }): ReactNode {
   const now = useNow();
   const status = seatStatus(session, event, useOwnAgenda(), now);
-  const badges = [...status.badges, ...timingBadge(session, now, upNext)];
-  if (badges.length === 0 && !status.offer) return null;
   return (
     <Row>
-      <Row wrap grow gap="xs">
-        {badges.map((badge) => (
-          <Badge key={badge.label} {...badge} />
-        ))}
-      </Row>
+      <SeatBadges grow session={session} status={status} now={now} upNext={upNext} />
       <SeatButton session={session} event={event} status={status} />
     </Row>
   );

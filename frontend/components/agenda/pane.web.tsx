@@ -1,0 +1,42 @@
+import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { colors } from '@/styles/tokens';
+import type { Direction } from '@/utils/timetable-layout';
+import type { PaneProps } from './pane-props';
+
+const ARROWS: Record<string, Direction> = { ArrowUp: 'up', ArrowDown: 'down', ArrowLeft: 'left', ArrowRight: 'right' };
+
+/** Scrolls both ways under fixed labels. The browser holds them in place itself, so they never lag. */
+export function Pane({ width, height, head, headHeight, side, sideWidth, onScroll, ...props }: PaneProps): ReactNode {
+  const scroller = useRef<HTMLDivElement>(null);
+  const [startY] = useState(props.initialY);
+  useLayoutEffect(() => void (startY > 0 && scroller.current?.scrollTo(0, startY)), [startY]);
+
+  function keyDown(press: KeyboardEvent): void {
+    const direction = ARROWS[press.key];
+    if (!direction || press.altKey || press.metaKey) return;
+    press.preventDefault();
+    props.onArrow(direction);
+  }
+
+  return (
+    <div
+      ref={scroller}
+      data-testid="timetable"
+      onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
+      onKeyDown={keyDown}
+      style={{
+        flex: 1,
+        minHeight: 0,
+        overflow: 'auto',
+        display: 'grid',
+        gridTemplate: `${headHeight}px ${height}px / ${sideWidth}px ${width}px`,
+        scrollPadding: `${headHeight}px 0 0 ${sideWidth}px`,
+      }}
+    >
+      <div style={{ position: 'sticky', top: 0, left: 0, zIndex: 3, background: colors.teal }} />
+      <div style={{ position: 'sticky', top: 0, zIndex: 2, background: colors.teal }}>{head}</div>
+      <div style={{ position: 'sticky', left: 0, zIndex: 1, background: colors.card }}>{side}</div>
+      <div style={{ position: 'relative', zIndex: 0 }}>{props.children}</div>
+    </div>
+  );
+}

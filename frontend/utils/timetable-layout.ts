@@ -1,0 +1,130 @@
+import { clockTime, type EventZone, offsetAt } from '@event-companion/contract/shared/local-time';
+import { groupInOrder, inNameOrder, type Slot } from './programme-index';
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const MIN_COLUMN = 220;
+/** One line of text. A shorter session is drawn this high all the same. */
+const MIN_CELL = 28;
+/** A title over its time. */
+const FULL_CELL = 50;
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface Cell extends Box {
+  slot: Slot;
+  /** A break with nothing beside it, drawn across every room. */
+  spans: boolean;
+}
+
+export interface TimetableLayout {
+  width: number;
+  height: number;
+  rooms: { name: string; left: number; width: number }[];
+  marks: { label: string; top: number }[];
+  /** In order of time. */
+  cells: Cell[];
+  topOf: (time: number) => number;
+}
+
+/** Pixels a minute: enough for all but the shortest tenth of the sessions to show their title and time. */
+function scaleFor(slots: Slot[]): number {
+  const minutes = slots.map(({ start, end }) => (end - start) / MINUTE).sort((a, b) => a - b);
+  return Math.min(6, Math.max(2, FULL_CELL / (minutes[Math.floor(minutes.length / 10)] ?? 60)));
+}
+
+/** Sets a room's overlapping cells side by side. Each run of overlaps shares the column among its own lanes. */
+function shareColumn(cells: Cell[]): void {
+  let run: { cell: Cell; lane: number }[] = [];
+  let laneEnds: number[] = [];
+  function closeRun(): void {
+    for (const { cell, lane } of run) {
+      cell.width /= laneEnds.length;
+      cell.left += lane * cell.width;
+    }
+    [run, laneEnds] = [[], []];
+  }
+  for (const cell of cells) {
+    const isFree = (end: number): boolean => end <= cell.top + 0.5;
+    if (laneEnds.every(isFree)) closeRun();
+    const free = laneEnds.findIndex(isFree);
+    const lane = free < 0 ? laneEnds.length : free;
+    laneEnds[lane] = cell.top + cell.height;
+    run.push({ cell, lane });
+  }
+  closeRun();
+}
+
+/** Places one day's sessions, earliest first. The axis is elapsed time, so lengths stay true across a clock change. */
+export function layOutTimetable(slots: Slot[], zone: EventZone, viewWidth: number, fontScale = 1): TimetableLayout {
+  const first = slots[0]?.start ?? 0;
+  const from = first - ((first + offsetAt(first, zone) * MINUTE) % HOUR);
+  // An exhibition that runs for days is cut off, or the day would be mostly empty.
+  const until = Math.min(Math.max(...slots.map(({ end }) => end)), (slots.at(-1)?.start ?? 0) + 12 * HOUR);
+  const hours = Math.ceil((until - from) / HOUR);
+  const scale = scaleFor(slots) * fontScale;
+  const topOf = (time: number): number => ((time - from) / MINUTE) * scale;
+
+  const isAlone = (slot: Slot): boolean =>
+    !slots.some((other) => other !== slot && other.start < slot.end && slot.start < other.end);
+  const spanning = new Set(slots.filter((slot) => slot.session.isBreak && isAlone(slot)));
+  const names = inNameOrder(slots.filter((slot) => !spanning.has(slot)).map(({ session }) => session.room));
+  const column = Math.max(MIN_COLUMN * fontScale, viewWidth / Math.max(1, names.length));
+  const width = Math.max(viewWidth, column * names.length);
+
+  const cells = slots.map((slot): Cell => {
+    const spans = spanning.has(slot);
+    const top = topOf(slot.start);
+    return {
+      slot,
+      spans,
+      top,
+      height: Math.max(MIN_CELL * fontScale, topOf(Math.min(slot.end, until)) - top),
+      left: spans ? 0 : names.indexOf(slot.session.room) * column,
+      width: spans ? width : column,
+    };
+  });
+  const inRooms = cells.filter(({ spans }) => !spans);
+  for (const room of groupInOrder(inRooms, ({ left }) => left).values()) shareColumn(room);
+
+  const step = scale >= 4 ? HOUR / 2 : HOUR;
+  const marks = Array.from({ length: (hours * HOUR) / step }, (_, index) => from + index * step);
+  return {
+    width,
+    height: Math.max(topOf(from + hours * HOUR), ...cells.map(({ top, height }) => top + height)),
+    rooms: names.map((name, index) => ({ name, left: index * column, width: column })),
+    marks: marks.map((time) => ({ label: clockTime(time, zone), top: topOf(time) })),
+    cells,
+    topOf,
+  };
+}
+
+const gap = (start: number, length: number, otherStart: number, otherLength: number): number =>
+  Math.max(start - otherStart - otherLength, otherStart - start - length);
+
+export function intersects(a: Box, b: Box): boolean {
+  return gap(a.left, a.width, b.left, b.width) < 0 && gap(a.top, a.height, b.top, b.height) < 0;
+}
+
+export type Direction = 'up' | 'down' | 'left' | 'right';
+
+/** Where an arrow key leads: up and down stay in the room, left and right go to the nearest time in the next one. */
+export function neighbour(cells: Cell[], from: Cell, direction: Direction): Cell | undefined {
+  const across = (cell: Cell): number => gap(cell.left, cell.width, from.left, from.width);
+  const apart = (cell: Cell): number => Math.abs(cell.top - from.top);
+  const inLine = (cell: Cell): boolean => across(cell) < -0.5;
+  const leadsTo = {
+    up: (cell: Cell) => inLine(cell) && cell.top < from.top,
+    down: (cell: Cell) => inLine(cell) && cell.top > from.top,
+    left: (cell: Cell) => !inLine(cell) && cell.left < from.left,
+    right: (cell: Cell) => !inLine(cell) && cell.left > from.left,
+  }[direction];
+  // Another lane of the next room is nearer than any time in the room beyond it.
+  const roomsAway = (cell: Cell): number => Math.floor((Math.max(0, across(cell)) + 0.5) / MIN_COLUMN);
+  return cells.filter(leadsTo).sort((a, b) => roomsAway(a) - roomsAway(b) || apart(a) - apart(b))[0];
+}
