@@ -62,9 +62,13 @@ test('live and ended follow the clock', async () => {
   expect((await server.organizer.ok('GET /events/:id', { params: { id } })).status).toBe('ended');
 });
 
-test('a new venue or a cancellation reaches registrants and nobody else', async () => {
+test('a new time, a new venue or a cancellation reaches registrants and nobody else', async () => {
   const event = await server.createEvent();
-  const [ana, ben, left] = [await server.attendee(event), await server.signIn(), await server.attendee(event)];
+  const [ana, ben, left] = [
+    await server.attendee(event),
+    await server.attendee(await server.createEvent()),
+    await server.attendee(event),
+  ];
   await left.ok('DELETE /registrations/:id', { params: { id: left.registration.id } });
   const change = (body: object) => server.organizer.ok('PATCH /events/:id', { params: { id: event.id }, body });
   await change({ description: 'Nothing that moves anyone.' });
@@ -72,10 +76,15 @@ test('a new venue or a cancellation reaches registrants and nobody else', async 
   expect((await ana.ok('GET /notifications')).items).toMatchObject([
     { body: 'New venue: Harbour Hall.', target: `/events/${event.id}` },
   ]);
+  server.setTime('2027-02-02T08:00:00Z');
+  await change({ startsAt: '2027-03-18T10:30' });
+  expect((await ana.ok('GET /notifications')).items[0]?.body).toBe(
+    'New time: Thu 18 March 10:30 – Fri 19 March 2027 17:00.',
+  );
   server.setTime('2027-02-02T09:00:00Z');
   await change({ status: 'cancelled' });
   expect((await ana.ok('GET /notifications')).items[0]?.title).toBe('National Congress 2027 is cancelled');
-  for (const other of [ben, left]) expect((await other.ok('GET /notifications')).items).toEqual([]);
+  for (const other of [ben, left, server.organizer]) expect((await other.ok('GET /notifications')).items).toEqual([]);
 });
 
 test('the list pages without gaps or repeats, and refuses a made-up cursor', async () => {
