@@ -1,6 +1,7 @@
-import type { Body, Event } from '@event-companion/contract';
+import type { Body, Event, Reply } from '@event-companion/contract';
+import type { InfiniteData } from '@tanstack/react-query';
 import { api } from '@/services/api';
-import { updateReply } from '@/services/query-client';
+import { keyOf, queryClient, updateReply } from '@/services/query-client';
 import {
   type Action,
   type ApiAction,
@@ -16,6 +17,23 @@ export function useEvents(): Loadable<Event[]> {
   return useApiList('GET /events', {}, { saved: 'cache' });
 }
 
+function setPlacesLeft(id: string, capacityLeft: number | null): void {
+  updateReply('GET /events/:id', { params: { id } }, (current) => current && { ...current, capacityLeft });
+  queryClient.setQueryData<InfiniteData<Reply<'GET /events'>>>(keyOf('GET /events', {}, 'pages'), (list) => {
+    const pages = list?.pages.map((page) => ({
+      ...page,
+      items: page.items.map((event) => (event.id === id ? { ...event, capacityLeft } : event)),
+    }));
+    return list && pages && { ...list, pages };
+  });
+}
+
+/** Follows an event, and keeps its places left up to date wherever they are shown. */
+export function useLivePlaces(id: string | undefined): void {
+  useTopic(id ? `event:${id}` : undefined);
+  useSignal('event:places', ({ eventId, capacityLeft }) => eventId === id && setPlacesLeft(id, capacityLeft));
+}
+
 /** One event, kept live. While a screen uses this, it also receives the event's other signals. */
 export function useEvent(id: string): Loadable<Event> {
   const target = { params: { id } };
@@ -27,10 +45,7 @@ export function useEvent(id: string): Loadable<Event> {
     {},
     { saved: 'cache', enabled: needsListed, staleTime: Infinity },
   ).data?.find((item) => item.id === id);
-  useTopic(`event:${id}`);
-  useSignal('event:places', ({ eventId, capacityLeft }) => {
-    if (eventId === id) updateReply('GET /events/:id', target, (current) => current && { ...current, capacityLeft });
-  });
+  useLivePlaces(id);
   return needsListed ? { ...event, data: listed } : event;
 }
 

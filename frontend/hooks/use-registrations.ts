@@ -1,6 +1,8 @@
 import type { Registration } from '@event-companion/contract';
-import { updateReply } from '@/services/query-client';
-import { type ApiAction, type Loadable, useApiAction, useApiQuery } from './use-api';
+import { useEffect, useState } from 'react';
+import { startsOffline } from '@/services/offline-start';
+import { savedReply } from '@/services/query-client';
+import { type Loadable, useApiQuery } from './use-api';
 
 /** The person's credentials. They are kept with no expiry, so that they show after a cold start with no network. */
 export function useMyRegistrations(): Loadable<Registration[]> {
@@ -15,15 +17,20 @@ export function useMyRegistration(eventId: string): Registration | undefined {
   );
 }
 
-export function useRegister(eventId: string): ApiAction<'POST /events/:id/registrations'> {
-  return useApiAction('POST /events/:id/registrations', {
-    errors: 'inline',
-    refresh: ['/me/registrations', '/events', `/events/${eventId}`],
-    // Saved from this very reply, in case the network goes before the list is read again.
-    onSuccess: (registration) =>
-      updateReply('GET /me/registrations', {}, (current) => ({
-        items: [...(current?.items ?? []).filter((item) => item.eventId !== eventId), registration],
-        nextCursor: null,
-      })),
-  });
+/** The person's place in an event's line, where 1 is next. */
+export function useWaitingPosition(eventId: string, enabled = true): number | undefined {
+  const { data } = useApiQuery('GET /me/waitlist', {}, { saved: 'cache', enabled });
+  return data?.items.find((place) => place.eventId === eventId)?.position;
+}
+
+/** Whether this very code would show after a cold start with no network. Undefined until that is known. */
+export function useWorksOffline(qrToken: string): boolean | undefined {
+  const [known, setKnown] = useState<Record<string, boolean>>({});
+  useEffect(() => {
+    void Promise.all([savedReply('GET /me/registrations', {}), startsOffline()]).then(([saved, starts]) => {
+      const isSaved = saved?.items.some((item) => item.qrToken === qrToken) ?? false;
+      setKnown((current) => ({ ...current, [qrToken]: starts && isSaved }));
+    });
+  }, [qrToken]);
+  return known[qrToken];
 }

@@ -79,8 +79,12 @@ export function updateReply<R extends ReadRoute>(
   queryClient.setQueryData<Reply<R>>(keyOf(route, target), update);
 }
 
+/** The reply of a `useApiQuery` as the device holds it, once any write under way has ended. */
+export function savedReply<R extends ReadRoute>(route: R, target: Target<R>): Promise<Reply<R> | undefined> {
+  return readSaved<Reply<R>>(savedKey(keyOf(route, target)));
+}
+
 /** The reply of a `useApiQuery` from memory or from the device, without asking the server. */
 export async function knownReply<R extends ReadRoute>(route: R, target: Target<R>): Promise<Reply<R> | undefined> {
-  const key = keyOf(route, target);
-  return queryClient.getQueryData<Reply<R>>(key) ?? readSaved<Reply<R>>(savedKey(key));
+  return queryClient.getQueryData<Reply<R>>(keyOf(route, target)) ?? savedReply(route, target);
 }

@@ -8,23 +8,20 @@ import { useMe } from '@/hooks/use-account';
 import type { Form } from '@/hooks/use-form';
 import type { ApiError } from '@/services/api-error';
 
-export type ProfileValues = Pick<User, 'name' | 'photoUrl' | 'socials' | 'networkingVisible'> &
-  Record<'title' | 'company' | 'phone', string>;
+export type ContactValues = Record<'name' | 'title' | 'company' | 'phone', string>;
+export type ProfileValues = ContactValues & Pick<User, 'photoUrl' | 'socials' | 'networkingVisible'>;
 
-export function profileValues({
-  name,
-  title,
-  company,
-  phone,
-  photoUrl,
-  socials,
-  networkingVisible,
-}: User): ProfileValues {
-  return { name, title: title ?? '', company: company ?? '', phone: phone ?? '', photoUrl, socials, networkingVisible };
+export function contactValues({ name, title, company, phone }: User): ContactValues {
+  return { name, title: title ?? '', company: company ?? '', phone: phone ?? '' };
+}
+
+export function profileValues(user: User): ProfileValues {
+  const { photoUrl, socials, networkingVisible } = user;
+  return { ...contactValues(user), photoUrl, socials, networkingVisible };
 }
 
 /** The part of the profile that a registration confirms. */
-export function ContactFields({ form }: { form: Form<ProfileValues> }): ReactNode {
+export function ContactFields({ form }: { form: Pick<Form<ContactValues>, 'field'> }): ReactNode {
   const phoneHint = useMe().chapter.phoneRegion ? undefined : 'With the country code, such as +351.';
   return (
     <>

@@ -1,10 +1,8 @@
 import type { Event } from '@event-companion/contract';
 import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
-import { statusNow } from '@/utils/event-status';
+import { isFillingUp, statusNow } from '@/utils/event-status';
 import { counted } from '@/utils/format';
-
-const FEW_PLACES = 10;
 
 const BY_STATUS: Record<Event['status'], BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral', icon: 'eye-off-outline' },
@@ -15,12 +13,10 @@ const BY_STATUS: Record<Event['status'], BadgeProps> = {
 };
 
 export function EventBadge({ event, now }: { event: Event; now: number }): ReactNode {
-  const status = statusNow(event, now);
-  const left = event.capacityLeft;
-  if (status !== 'published' || left === null || left > FEW_PLACES) return <Badge {...BY_STATUS[status]} />;
-  return left === 0 ? (
-    <Badge tone="alert" label="Full" />
+  if (!isFillingUp(event, now)) return <Badge {...BY_STATUS[statusNow(event, now)]} />;
+  return event.capacityLeft ? (
+    <Badge tone="warning" label={`${counted(event.capacityLeft, 'place')} left`} />
   ) : (
-    <Badge tone="warning" label={`${counted(left, 'place')} left`} />
+    <Badge tone="alert" label="Full" />
   );
 }

@@ -10,14 +10,17 @@ import { Fact } from '@/components/ui/fact';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useMyRegistration } from '@/hooks/use-registrations';
-import { takesRegistrations } from '@/utils/event-status';
+import { useLivePlaces } from '@/hooks/use-events';
+import { useMyRegistration, useWaitingPosition } from '@/hooks/use-registrations';
+import { isFillingUp, takesRegistrations } from '@/utils/event-status';
 import { goTo } from '@/utils/navigate';
 import { EventBadge } from './event-badge';
 import { EventCover } from './event-cover';
 
 export function EventCard({ event, now }: { event: Event; now: number }): ReactNode {
   const registration = useMyRegistration(event.id);
+  const position = useWaitingPosition(event.id, event.capacityLeft === 0);
+  useLivePlaces(isFillingUp(event, now) ? event.id : undefined);
   const dates = dateRange(event, event);
   return (
     <Card outlined style={styles.card}>
@@ -38,7 +41,7 @@ export function EventCard({ event, now }: { event: Event; now: number }): ReactN
           <Fact icon="location-outline">{event.venue}</Fact>
         </Column>
       </Touchable>
-      {registration && (
+      {registration && event.status !== 'cancelled' && (
         <Row wrap style={styles.footer}>
           <Badge icon="checkmark" label={registration.status === 'checked_in' ? 'Checked in' : 'Registered'} />
           <Button
@@ -52,13 +55,17 @@ export function EventCard({ event, now }: { event: Event; now: number }): ReactN
       )}
       {!registration && takesRegistrations(event, now) && (
         <Row style={styles.footer}>
-          <Button
-            look="secondary"
-            label="Register"
-            spokenLabel={`Register for ${event.title}`}
-            onPress={() => goTo(links.register(event.id))}
-            style={styles.action}
-          />
+          {position ? (
+            <Badge tone="warning" icon="hourglass-outline" label={`Number ${position} on the waiting list`} />
+          ) : (
+            <Button
+              look="secondary"
+              label="Register"
+              spokenLabel={`Register for ${event.title}`}
+              onPress={() => goTo(links.register(event.id))}
+              style={styles.action}
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -5,10 +5,11 @@ import { ScreenFor } from '@/components/shell/screen';
 import { useEvent } from '@/hooks/use-events';
 
 export default function RegisterRoute(): ReactNode {
-  const event = useEvent(useLocalSearchParams<{ id: string }>().id);
+  const { id, next } = useLocalSearchParams<{ id: string; next?: string }>();
+  const event = useEvent(id);
   return (
     <ScreenFor title="Registration" query={event}>
-      {(data) => <RegistrationForm event={data} />}
+      {(data) => <RegistrationForm event={data} next={next} />}
     </ScreenFor>
   );
 }

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { ContactFields, type ContactValues } from '@/components/accounts/profile-fields';
+import { jobLine } from '@/components/accounts/profile-header';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
+import { Column, Row } from '@/components/ui/layout';
+import { Heading, Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-account';
+import type { Form } from '@/hooks/use-form';
+
+/** The profile data that a registration confirms. It opens into fields in place. */
+export function OwnDetails({ form }: { form: Form<ContactValues> }): ReactNode {
+  const me = useMe();
+  const [editing, setEditing] = useState(false);
+  const job = jobLine(me);
+  return (
+    <Column gap="sm">
+      <Heading variant="label">Your details</Heading>
+      <Card>
+        {editing ? (
+          <Column>
+            <ContactFields form={form} />
+            <Text variant="secondary">Changes are saved to your profile too.</Text>
+          </Column>
+        ) : (
+          <>
+            <Row gap="md">
+              <Avatar name={me.name} photoUrl={me.photoUrl} size={44} />
+              <Column gap="none" grow>
+                <Text variant="strong">{me.name}</Text>
+                <Text variant="secondary">{job || 'No job title or company'}</Text>
+              </Column>
+              <Button look="soft" label="Edit" spokenLabel="Edit your details" onPress={() => setEditing(true)} />
+            </Row>
+            <Fact icon="mail-outline">{me.email}</Fact>
+            {me.phone ? <Fact icon="call-outline">{me.phone}</Fact> : null}
+          </>
+        )}
+      </Card>
+    </Column>
+  );
+}
