@@ -54,7 +54,7 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
     signer: new Signer(signingKey),
     deletionHooks: domains.flatMap((domain) => domain.beforeAccountDeleted ?? []),
     limits: new Limits(),
-    sockets: new Sockets(io, report),
+    sockets: new Sockets(io, report, { shared: stopSharing !== undefined }),
     report,
   };
 

@@ -1,7 +1,14 @@
+import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises';
 import type { Server } from 'socket.io';
+import { inBatches } from './columns';
 import type { Audience } from './context';
 
 const COALESCE_MS = 400;
+const SHARE_EVERY_MS = 20;
+/** So many sockets are written to in one turn of the event loop. */
+const SLICE = 20;
+/** Each app answers `stale` with requests. This pause between slices keeps a full hall from asking at one instant. */
+const STALE_PAUSE_MS = 50;
 
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const tokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
@@ -9,24 +16,48 @@ export const tokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
 /** Joins this process's sockets to those of other processes. Resolves to the function that parts them. */
 export type ShareSignals = (io: Server, report: (error: unknown) => void) => Promise<() => Promise<void>>;
 
+type Sent = [audience: Audience, name: string, payload: unknown];
+
 /** The sending side of Socket.IO. */
 export class Sockets {
   readonly io: Server;
   readonly #report: (error: unknown) => void;
   readonly #pending = new Map<string, NodeJS.Timeout>();
+  /** Signals that other processes have yet to be given. Undefined where there can be no other process. */
+  readonly #unshared: Sent[] | undefined;
+  #closed = false;
 
-  constructor(io: Server, report: (error: unknown) => void) {
+  constructor(io: Server, report: (error: unknown) => void, { shared }: { shared: boolean }) {
     this.io = io;
     this.#report = report;
+    this.#unshared = shared ? [] : undefined;
+    io.on('signals', (batch: Sent[]) => batch.forEach((sent) => void this.#deliver(sent).catch(report)));
   }
 
-  emit(audience: Audience, name: string, payload: unknown): void {
-    const rooms = typeof audience === 'string' ? [audience] : audience.map(userRoom);
-    // Socket.IO takes an empty list of rooms to mean everyone.
-    if (rooms.length > 0) this.io.to(rooms).emit(name, payload);
+  emit(...sent: Sent): void {
+    if (sent[0].length === 0) return;
+    this.#deliver(sent).catch(this.#report);
+    // One message to the other processes for each period, where a rush would make one for each request.
+    if (this.#unshared?.push(sent)) this.coalesce('share', () => this.#share(), SHARE_EVERY_MS);
   }
 
-  coalesce(key: string, send: () => unknown): void {
+  #share(): void {
+    if (this.#unshared?.length) this.io.serverSideEmit('signals', this.#unshared.splice(0));
+  }
+
+  /** Reaches this process's sockets: a few at once, and a crowd slice by slice, so that requests are served between. */
+  async #deliver([audience, name, payload]: Sent): Promise<void> {
+    const { rooms } = this.io.sockets.adapter;
+    const roomNames = typeof audience === 'string' ? [audience] : [...new Set(audience)].map(userRoom);
+    const socketIds = roomNames.flatMap((room) => [...(rooms.get(room) ?? [])]);
+    for (const [index, slice] of inBatches(socketIds, SLICE).entries()) {
+      if (index > 0) await (name === 'stale' ? delay(STALE_PAUSE_MS) : nextTurn());
+      if (this.#closed) return;
+      this.io.local.to(slice).emit(name, payload);
+    }
+  }
+
+  coalesce(key: string, send: () => unknown, periodMs = COALESCE_MS): void {
     if (this.#pending.has(key)) return;
     const run = async (): Promise<unknown> => {
       this.#pending.delete(key);
@@ -34,16 +65,19 @@ export class Sockets {
     };
     this.#pending.set(
       key,
-      setTimeout(() => void run().catch(this.#report), COALESCE_MS),
+      setTimeout(() => void run().catch(this.#report), periodMs),
     );
   }
 
   drop(room: string): void {
+    this.#share();
     this.io.in(room).disconnectSockets(true);
   }
 
   /** Closes transports without a goodbye, so that apps reconnect by themselves to the next process. */
   async close(): Promise<void> {
+    this.#share();
+    this.#closed = true;
     for (const timer of this.#pending.values()) clearTimeout(timer);
     this.io.engine.close();
     await this.io.of('/').adapter.close();
