@@ -1,4 +1,4 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from these builders */
@@ -9,8 +9,8 @@ export const time = () => timestamp({ withTimezone: true, precision: 3 });
 /* eslint-enable @typescript-eslint/explicit-function-return-type */
 
 /** `column = any(ids)` with one parameter, where `inArray` would take one per id and fail past 65,535. */
-export function isAnyOf(column: Column, values: readonly string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+export function isAnyOf(column: Column, values: readonly string[] | Placeholder): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
 
 /** Splits rows into inserts that stay under PostgreSQL's limit on parameters. */

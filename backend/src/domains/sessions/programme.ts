@@ -5,6 +5,7 @@ import { inBatches } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only, prepared } from '../../core/database';
 import { Piece, Serialised } from '../../core/replies';
+import { sharedRead } from '../../core/shared-read';
 import { events } from '../events/tables';
 import { speakers } from '../speakers/tables';
 import { seatsLeft } from './seat-counts';
@@ -102,6 +103,9 @@ const isEvent = eq(events.id, sql.placeholder('eventId'));
 const stampOf = prepared('programme_stamp', (db) => db.select({ stamp }).from(events).where(isEvent));
 const stampAndSeatsOf = prepared('programme_seats', (db) => db.select({ stamp, taken }).from(events).where(isEvent));
 
+const currentStamp = sharedRead(async (db, eventId) => only(await stampOf(db).execute({ eventId })).stamp);
+const currentSeats = sharedRead(async (db, eventId) => only(await stampAndSeatsOf(db).execute({ eventId })));
+
 const cached = new LRUCache<string, { stamp: string; programme: Promise<Programme> }>({ max: 20 });
 
 /** Requests that arrive while a version is being read share that one read. */
@@ -116,13 +120,13 @@ function programmeAt(context: Context, eventId: string, current: string): Promis
 
 /** Not for use in a transaction that changes the programme, whose version could yet be rolled back. */
 export async function readProgramme(context: Context, eventId: string): Promise<Programme> {
-  return programmeAt(context, eventId, only(await stampOf(context.db).execute({ eventId })).stamp);
+  return programmeAt(context, eventId, await currentStamp(context.db, eventId));
 }
 
 export async function readFullSessions(
   context: Context,
   eventId: string,
 ): Promise<Serialised<'GET /events/:id/sessions'>> {
-  const current = only(await stampAndSeatsOf(context.db).execute({ eventId }));
+  const current = await currentSeats(context.db, eventId);
   return (await programmeAt(context, eventId, current.stamp)).full(current.taken);
 }

@@ -1,5 +1,4 @@
 import { type Domain, handle } from '../../core/domain';
-import { wholeList } from '../../core/paging';
 import { exportProgramme } from './export-programme';
 import { importProgramme } from './import';
 import { presentSession, readFullSessions, readProgramme } from './programme';
@@ -18,7 +17,7 @@ export const sessionsDomain: Domain = {
       'GET /events/:id/programme/descriptions',
       async (request) => (await readProgramme(request, request.event.id)).descriptions,
     ),
-    handle('GET /events/:id/seats', async (request) => wholeList(await readSeatCounts(request, request.event.id))),
+    handle('GET /events/:id/seats', ({ db, event }) => readSeatCounts(db, event.id)),
     handle('POST /events/:id/sessions', createSession),
     handle('POST /events/:id/sessions/check', (request) => impactOf(request), savesNothing),
     handle('POST /events/:id/sessions/import', importProgramme, { inTransaction: false }),

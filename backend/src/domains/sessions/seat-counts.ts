@@ -1,8 +1,13 @@
 import type { SeatCount } from '@event-companion/contract';
 import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
+import { type Db, only, prepared } from '../../core/database';
+import { wholeList } from '../../core/paging';
+import { Serialised } from '../../core/replies';
 import type { Services } from '../../core/services';
+import { sharedRead } from '../../core/shared-read';
 import { sessionWaitlist } from '../bookings/tables';
 import { type SessionRow, sessions } from './tables';
 
@@ -10,15 +15,42 @@ export function seatsLeft({ seats, seatsTaken }: Pick<SessionRow, 'seats' | 'sea
   return seats === null ? null : Math.max(0, seats - seatsTaken);
 }
 
-/** The counts of an event's sessions that have a seat limit. */
-export async function readSeatCounts({ db }: Context, eventId: string, among?: SQL): Promise<SeatCount[]> {
-  const waiting = sql<number>`(select count(*)::int from ${sessionWaitlist} w where w.subject_id = ${sessions}.id)`;
-  const rows = await db
-    .select({ sessionId: sessions.id, seats: sessions.seats, seatsTaken: sessions.seatsTaken, waiting })
-    .from(sessions)
-    .where(and(eq(sessions.eventId, eventId), isNotNull(sessions.seats), among));
-  return rows.map((row) => ({ sessionId: row.sessionId, seatsLeft: seatsLeft(row), waiting: row.waiting }));
+type CountRow = [sessionId: string, seats: number, seatsTaken: number, waiting: number];
+
+/** The counts of sessions that have a seat limit, as one JSON text, which is cheap to receive and to compare. */
+function countsQuery(name: string, which: SQL): (db: Db, values: Record<string, unknown>) => Promise<string> {
+  const waiting = sql`(select count(*) from ${sessionWaitlist} w where w.subject_id = ${sessions}.id)`;
+  const json = sql<string>`coalesce(json_agg(json_build_array(id, seats, seats_taken, ${waiting}) order by id), '[]')::text`;
+  const query = prepared(name, (db) =>
+    db
+      .select({ json })
+      .from(sessions)
+      .where(and(which, isNotNull(sessions.seats))),
+  );
+  return async (db, values) => only(await query(db).execute(values)).json;
 }
+
+const countsOfEvent = countsQuery('seat_counts_of_event', eq(sessions.eventId, sql.placeholder('eventId')));
+const countsOfSessions = countsQuery('seat_counts_of_sessions', isAnyOf(sessions.id, sql.placeholder('ids')));
+
+function parseCounts(json: string): SeatCount[] {
+  return (JSON.parse(json) as CountRow[]).map(([sessionId, seats, seatsTaken, waiting]) => ({
+    sessionId,
+    seatsLeft: seatsLeft({ seats, seatsTaken }),
+    waiting,
+  }));
+}
+
+const latest = new LRUCache<string, { json: string; reply: Serialised<'GET /events/:id/seats'> }>({ max: 20 });
+
+export const readSeatCounts = sharedRead(async (db, eventId) => {
+  const json = await countsOfEvent(db, { eventId });
+  const known = latest.get(eventId);
+  if (known?.json === json) return known.reply;
+  const reply = new Serialised('GET /events/:id/seats', wholeList(parseCounts(json)));
+  latest.set(eventId, { json, reply });
+  return reply;
+});
 
 const unannounced = new WeakMap<Services, Map<string, Set<string>>>();
 
@@ -34,7 +66,7 @@ export function announceSeats(context: Context, eventId: string, sessionIds: rea
   context.signalSoon(`seats:${eventId}`, async (later) => {
     const changed = [...(byEvent.get(eventId) ?? [])];
     byEvent.delete(eventId);
-    const counts = await readSeatCounts(later, eventId, isAnyOf(sessions.id, changed));
+    const counts = parseCounts(await countsOfSessions(later.db, { ids: changed }));
     if (counts.length > 0) later.signal(`event:${eventId}`, 'session:seats', { eventId, counts });
   });
 }
