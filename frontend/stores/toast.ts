@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 export interface Toast {
   message: string;
+  detail?: string;
   kind: 'done' | 'problem';
   /** Makes the toast a button. */
   onPress?: () => void;
@@ -11,6 +12,10 @@ export const useToast = create<{ current: Toast | undefined }>(() => ({ current:
 
 export function toast(message: string, onPress?: () => void): void {
   useToast.setState({ current: { message, kind: 'done', onPress } });
+}
+
+export function toastPush({ title, body }: { title: string; body: string }, onPress: () => void): void {
+  useToast.setState({ current: { message: title, detail: body, kind: 'done', onPress } });
 }
 
 export function toastProblem(error: unknown): void {

@@ -1,113 +1,99 @@
-import type { Connection } from '@event-companion/contract';
-import { MAX_MESSAGE_LENGTH } from '@event-companion/contract/shared/chat';
+import type { ChatMessage, Connection } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
-import { type ReactNode, useState } from 'react';
-import { randomUUID } from 'expo-crypto';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { fieldStyles } from '@/components/form/field-frame';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PersonLine } from '@/components/networking/person-line';
 import { Screen } from '@/components/shell/screen';
-import { ErrorBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
+import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
-import { MenuGroup, MenuRow } from '@/components/ui/menu';
+import { Empty } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useChat } from '@/hooks/use-chat';
-import { colors, radius, space } from '@/styles/tokens';
-import { typography } from '@/styles/typography';
-import { deviceTime } from '@/utils/device-time';
+import { useNow } from '@/hooks/use-now';
+import type { Unsent } from '@/stores/chat-drafts';
+import { space } from '@/styles/tokens';
+import { deviceClock, deviceDay } from '@/utils/device-time';
 import { goTo } from '@/utils/navigate';
+import { Bubble, UnsentBubble } from './bubbles';
+import { Composer } from './composer';
 
-/** The id stays with the text, so that sending again after a lost receipt stores it once. */
-const draftOf = (text: string): { text: string; clientId: string } => ({ text, clientId: randomUUID() });
+/** Heads the conversation and scrolls away with it, which leaves room for the keyboard. */
+function Introduction({ person }: Pick<Connection, 'person'>): ReactNode {
+  return (
+    <Card label={`${person.name}, ${person.email}`} onPress={() => goTo(links.person(person.id))}>
+      <PersonLine person={person} />
+      <Fact icon="mail-outline">{person.email}</Fact>
+      {person.phone ? <Fact icon="call-outline">{person.phone}</Fact> : null}
+    </Card>
+  );
+}
 
-export function ChatScreen({ connection: { id, person } }: { connection: Connection }): ReactNode {
-  const { messages, connected, send } = useChat(id);
-  const [draft, setDraft] = useState(() => draftOf(''));
-  const canSend = connected && !send.busy && draft.text.trim() !== '';
+function Conversation({ connection: { id, person } }: { connection: Connection }): ReactNode {
+  const chat = useChat(id);
+  const now = useNow(60_000);
+  const { data = [], loadMore } = chat.messages;
+  const rows: (Unsent | ChatMessage)[] = [...chat.unsent, ...data];
+  const started = rows.length > 0;
 
-  async function submit(): Promise<void> {
-    if (!canSend || !(await send.run(draft))) return;
-    // Keeps what was typed while the message was on its way.
-    setDraft(({ text }) => draftOf(text.startsWith(draft.text) ? text.slice(draft.text.length) : text));
+  function renderRow(row: Unsent | ChatMessage, index: number): ReactElement {
+    if (!('position' in row)) return <UnsentBubble message={row} chat={chat} />;
+    const day = deviceDay(row.createdAt, now);
+    const earlier = data[index - chat.unsent.length + 1];
+    return (
+      <Column gap="sm">
+        {(!earlier || deviceDay(earlier.createdAt, now) !== day) && (
+          <Text variant="label" centered style={styles.day}>
+            {day}
+          </Text>
+        )}
+        <Bubble own={row.senderId !== person.id} text={row.text} note={deviceClock(row.createdAt)} />
+      </Column>
+    );
   }
 
   return (
     <Screen
       title={person.name}
       scroll={false}
-      pinned={
-        <MenuGroup>
-          <MenuRow
-            icon="person-circle-outline"
-            title={person.email ?? person.name}
-            subtitle={person.phone ?? undefined}
-            onPress={() => goTo(links.person(person.id))}
-          />
-        </MenuGroup>
+      actions={
+        <IconButton icon="person-circle-outline" label="Contact card" onPress={() => goTo(links.person(person.id))} />
       }
-      footer={
-        <>
-          <ErrorBanner error={send.error} />
-          {!connected && (
-            <Text role="status" variant="secondary">
-              Reconnecting. You can send again in a moment.
-            </Text>
-          )}
-          <Row>
-            <TextInput
-              aria-label="Message"
-              placeholder="Message"
-              placeholderTextColor={colors.placeholder}
-              value={draft.text}
-              onChangeText={(text) => setDraft(draftOf(text))}
-              onSubmitEditing={submit}
-              blurOnSubmit={false}
-              enterKeyHint="send"
-              maxLength={MAX_MESSAGE_LENGTH}
-              style={[typography.body, fieldStyles.box, fieldStyles.text, styles.input]}
-            />
-            <Button label="Send" disabled={!canSend} onPress={submit} />
-          </Row>
-        </>
-      }
+      footer={<Composer chat={chat} />}
     >
+      {/* Inverted, the list opens at the newest message, stays there as the keyboard opens, and ends at the top. */}
       <List
-        query={messages}
-        items={messages.data}
-        inverted={Boolean(messages.data?.length)}
+        query={chat.messages}
+        items={rows}
+        keyExtractor={(row) => ('position' in row ? row.id : row.clientId)}
+        inverted={started}
+        initialNumToRender={20}
         refreshControl={undefined}
+        contentContainerStyle={styles.list}
+        header={!started && <Introduction person={person} />}
+        footer={started && !loadMore && <Introduction person={person} />}
         empty={{ icon: 'chatbubbles-outline', title: 'No messages yet', message: 'Say hello.' }}
-        renderItem={({ senderId, text, createdAt }) => {
-          const own = senderId !== person.id;
-          return (
-            <View style={[styles.bubble, own && styles.own]}>
-              <Text selectable color={own ? colors.onTeal : undefined}>
-                {text}
-              </Text>
-              <Text variant="caption" color={own ? colors.onTealSoft : colors.muted}>
-                {own ? 'You · ' : ''}
-                {deviceTime(createdAt)}
-              </Text>
-            </View>
-          );
-        }}
+        renderItem={renderRow}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, borderRadius: radius.card },
-  bubble: {
-    alignSelf: 'flex-start',
-    maxWidth: '75%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.panel,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  own: { alignSelf: 'flex-end', borderColor: colors.teal, backgroundColor: colors.teal },
-});
+export function ChatScreen({ connection }: { connection: Connection }): ReactNode {
+  const { person, status } = connection;
+  if (status === 'accepted') return <Conversation connection={connection} />;
+  return (
+    <Screen title={person.name}>
+      <Empty
+        icon="chatbubbles-outline"
+        title="You are not connected"
+        message="You can chat once the request is accepted."
+        action={{ label: 'Open their card', onPress: () => goTo(links.person(person.id)) }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm }, day: { marginTop: space.sm } });

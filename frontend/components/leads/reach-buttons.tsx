@@ -3,10 +3,10 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { openLink } from '@/services/open-link';
 import { toastProblem } from '@/stores/toast';
+import { mailLink } from '@/utils/mail-link';
 
 /** Call and e-mail, each in a tap. */
 export function ReachButtons({ email, phone }: { email: string; phone: string | null }): ReactNode {
-  const mailto = `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
   return (
     <Row wrap>
       {phone ? (
@@ -23,7 +23,7 @@ export function ReachButtons({ email, phone }: { email: string; phone: string | 
         look="secondary"
         icon="mail-outline"
         label="E-mail"
-        onPress={() => openLink(mailto).catch(toastProblem)}
+        onPress={() => openLink(mailLink(email)).catch(toastProblem)}
       />
     </Row>
   );

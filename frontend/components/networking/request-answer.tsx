@@ -2,10 +2,10 @@ import type { Connection } from '@event-companion/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { useApiAction } from '@/hooks/use-api';
+import { useAnswerRequest } from '@/hooks/use-networking';
 
-export function RequestAnswer({ connection: { id, person } }: { connection: Connection }): ReactNode {
-  const { run, busy } = useApiAction('PATCH /connections/:id', { refresh: ['/connections*', '/people/*'] });
+export function RequestAnswer({ connection: { id, eventId, person } }: { connection: Connection }): ReactNode {
+  const { run, busy } = useAnswerRequest(eventId);
   return (
     <Row wrap>
       <Button

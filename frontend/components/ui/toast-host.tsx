@@ -36,9 +36,16 @@ export function ToastHost(): ReactNode {
             size={20}
             color={colors.onTeal}
           />
-          <Text variant="control" color={colors.onTeal} style={styles.text}>
-            {current.message}
-          </Text>
+          <View style={styles.text}>
+            <Text variant="control" color={colors.onTeal}>
+              {current.message}
+            </Text>
+            {current.detail ? (
+              <Text variant="secondary" color={colors.onTealSoft} numberOfLines={3}>
+                {current.detail}
+              </Text>
+            ) : null}
+          </View>
         </Touchable>
       )}
     </View>

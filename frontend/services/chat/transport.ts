@@ -1,28 +1,11 @@
-import type { ChatMessage, OutgoingMessage, SendReceipt } from '@event-companion/contract';
-import { ApiError } from '@/services/api-error';
-import { liveSocket, onSignal } from '@/services/live';
+import type { ChatMessage, OutgoingMessage } from '@event-companion/contract';
 
-const RECEIPT_TIMEOUT_MS = 10_000;
-
+/** Carries one person's messages. What was said while it was disconnected is not replayed: it is in the history. */
 export interface ChatTransport {
   isConnected: () => boolean;
   onConnectionChange: (listener: () => void) => () => void;
-  /** Resolves once the message is stored. Nothing is queued while disconnected. */
+  /** Resolves once the message is stored, and rejects with an `ApiError`. Nothing is queued while disconnected. */
   send: (message: OutgoingMessage) => Promise<ChatMessage>;
+  /** Reports each new message once, the person's own included. */
   onMessage: (listener: (message: ChatMessage) => void) => () => void;
 }
-
-export const socketTransport: ChatTransport = {
-  isConnected: () => liveSocket() !== undefined,
-  onConnectionChange: (listener) => onSignal('connection', listener),
-  onMessage: (listener) => onSignal('message:new', listener),
-  async send(message) {
-    const receipt: SendReceipt | undefined = await liveSocket()
-      ?.timeout(RECEIPT_TIMEOUT_MS)
-      .emitWithAck('message:send', message)
-      .catch(() => undefined);
-    if (!receipt) throw ApiError.offline();
-    if ('refusal' in receipt) throw new ApiError(receipt.status, receipt.refusal);
-    return receipt.message;
-  },
-};

@@ -3,23 +3,25 @@ import { Platform } from 'react-native';
 import { api } from '@/services/api';
 import type { Push, PushGateway } from './types';
 
-/** The local gateway: it raises what is new in the inbox, while the app runs and is registered. */
+/** The local gateway: it raises what is new in the inbox, while the app runs. */
 export class InboxGateway implements PushGateway {
   private readonly handlers = new Set<(push: Push) => void>();
   private readonly seen = new Set<string>();
   /** The newest entry's time at the first reading. Nothing from before that reading is raised. */
   private floor: string | undefined;
-  private registered = false;
+  /** The token that the server is known to hold: null for none, and undefined until it has been told. */
+  private held: string | null | undefined;
 
   async register(token: string): Promise<void> {
-    this.registered = true;
+    if (this.held === token) return;
     await api('POST /devices', { body: { token, platform: Platform.OS as 'ios' | 'android' | 'web' } });
+    this.held = token;
   }
 
   async unregister(): Promise<void> {
-    if (!this.registered) return;
-    this.registered = false;
+    if (this.held === null) return;
     await api('DELETE /devices', {});
+    this.held = null;
   }
 
   onReceive(handler: (push: Push) => void): () => void {
@@ -27,14 +29,14 @@ export class InboxGateway implements PushGateway {
     return () => void this.handlers.delete(handler);
   }
 
-  /** Takes the inbox's first page, newest first. */
-  feed(inbox: Notification[]): void {
+  /** Takes the inbox's first page, newest first. What arrives without the system's permission is never raised. */
+  feed(inbox: Notification[], permitted: boolean): void {
     const { floor } = this;
     this.floor ??= inbox[0]?.createdAt ?? '';
     for (const entry of [...inbox].reverse()) {
       const isNew = floor !== undefined && entry.createdAt >= floor && !entry.readAt && !this.seen.has(entry.id);
       this.seen.add(entry.id);
-      if (isNew && this.registered) for (const handler of this.handlers) handler(entry);
+      if (isNew && permitted) for (const handler of this.handlers) handler(entry);
     }
   }
 }

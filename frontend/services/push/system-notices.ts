@@ -32,6 +32,7 @@ export const systemNotices: SystemNotices = {
       trigger: { channelId: CHANNEL },
     });
   },
+  clear: async () => (await load()).dismissAllNotificationsAsync(),
   async onTap(handler) {
     const library = await load();
     library.setNotificationHandler({

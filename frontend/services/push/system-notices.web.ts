@@ -1,5 +1,6 @@
 import type { SystemNotices } from './types';
 
+const onShow = new Set<Notification>();
 let tapped: ((target: string, id: string) => void) | undefined;
 
 export const systemNotices: SystemNotices = {
@@ -11,10 +12,17 @@ export const systemNotices: SystemNotices = {
   },
   ask: () => Notification.requestPermission(),
   async show({ id, title, body, target }) {
-    new Notification(title, { body, tag: id }).onclick = () => {
+    const notice = new Notification(title, { body, tag: id });
+    onShow.add(notice);
+    notice.onclose = () => onShow.delete(notice);
+    notice.onclick = () => {
+      notice.close();
       window.focus();
       tapped?.(target, id);
     };
+  },
+  async clear() {
+    for (const notice of onShow) notice.close();
   },
   async onTap(handler) {
     tapped = handler;

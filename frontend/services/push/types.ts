@@ -20,6 +20,8 @@ export interface SystemNotices {
   /** A page cannot open the browser's settings. */
   openSettings?: () => Promise<void>;
   show(push: Push): Promise<void>;
+  /** Takes away the notices on show, which the next person on this device must not read. */
+  clear(): Promise<void>;
   /** Reports taps on any notice of this app, including the one that launched it. */
   onTap(handler: (target: string, id: string) => void): Promise<() => void>;
 }

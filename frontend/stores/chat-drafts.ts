@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import { onSignOut } from './account';
+
+/** A message that the server has not confirmed. */
+export interface Unsent {
+  /** Stays the same when it is sent again, so that a lost receipt makes no duplicate. */
+  clientId: string;
+  text: string;
+  /** Why it failed. Without one it is on its way. */
+  problem?: string;
+}
+
+export interface ChatDraft {
+  text: string;
+  /** Newest first. */
+  unsent: Unsent[];
+}
+
+const BLANK: ChatDraft = { text: '', unsent: [] };
+
+/** What was typed in each chat, so that leaving the screen loses nothing. It is never sent by itself. */
+const useDrafts = create<Record<string, ChatDraft>>(() => ({}));
+
+onSignOut(() => useDrafts.setState({}, true));
+
+export function useChatDraft(connectionId: string): ChatDraft {
+  return useDrafts((drafts) => drafts[connectionId] ?? BLANK);
+}
+
+export function changeDraft(connectionId: string, change: (draft: ChatDraft) => Partial<ChatDraft>): void {
+  useDrafts.setState((drafts) => {
+    const draft = drafts[connectionId] ?? BLANK;
+    return { [connectionId]: { ...draft, ...change(draft) } };
+  });
+}
