@@ -30,9 +30,12 @@ export function wholeNumber(min: number, max: number): z.ZodType<number, number 
   return z.preprocess(digitsAsNumber, z.int(message).min(min, message).max(max, message));
 }
 
+/** Any script, but no slip such as `ana@example,org` or `ana@example`, with which nobody could ever sign in. */
+const ADDRESS = /^[^\s@",;:<>()[\]]{1,64}@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+
 export const email = requiredText(254, 'Enter an e-mail address.')
   .transform((value) => value.toLowerCase())
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter an e-mail address such as ana@example.org.' }));
+  .pipe(z.email({ pattern: ADDRESS, error: 'Enter an e-mail address such as ana@example.org.' }));
 
 /** An http(s) address. People leave the scheme out when they type one, so `example.org/ana` is taken as https. */
 export const webLink = requiredText(2000, 'Enter a web address.')
