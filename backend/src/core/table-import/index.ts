@@ -8,6 +8,7 @@ import { csvReadings } from './read-csv';
 import { xlsxReadings } from './read-xlsx';
 
 export type { ImportField } from './find-columns';
+export { commonSpelling, keyword } from './keywords';
 export { decodeText } from './read-csv';
 
 export interface TableRow<Field extends string> {

@@ -55,7 +55,7 @@ async function readPeople(
       const { person, problem } = readPerson(cells, services.settings.phoneRegion);
       const earlier = person && people.get(person.email);
       // Other systems list someone who cancelled and came back twice, and the row that stands is the one to read.
-      if (earlier && (!earlier.cancelled || person.cancelled)) {
+      if (earlier && (!earlier.notComing || person.notComing)) {
         problems.push({
           row,
           message: `${person.email} is also on row ${earlier.row}, which is the one that is read.`,
@@ -93,9 +93,10 @@ async function planImport({ db }: Context, event: EventRow, people: Listed[]): P
     const { row, email, type } = person;
     const known = knownByEmail.get(email);
     const refuse = (reason: string): number => plan.problems.push({ row, message: `${email} ${reason}` });
-    if (person.cancelled) {
-      if (known?.id && known.status !== 'cancelled') refuse('is cancelled in the file, but an import cancels nobody.');
-      else plan.unchanged++;
+    if (person.notComing) {
+      if (!known?.id) refuse(`is left out, because their status is ${person.notComing}.`);
+      else if (known.status === 'cancelled') plan.unchanged++;
+      else refuse(`has the status ${person.notComing}, but stays registered: an import cancels nobody.`);
       continue;
     }
     if (known?.status === 'cancelled') {

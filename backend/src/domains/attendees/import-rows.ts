@@ -1,14 +1,16 @@
 import { email, freeText, type RegistrationType } from '@event-companion/contract';
-import { fold } from '@event-companion/contract/shared/search';
 import type { CountryCode } from 'libphonenumber-js/max';
 import { toE164 } from '../../core/phones';
 import { Refusal } from '../../core/refusal';
-import type { ImportField, TableRow } from '../../core/table-import';
+import { type ImportField, keyword, type TableRow } from '../../core/table-import';
 
 const words = (list: string): string[] => list.split(', ');
 
-/** Addresses arrive as mail programs and links copy them: `Ana <ana@example.org>`, `mailto:ana@example.org`. */
-const bareAddress = (cell: string): string => (/^[^@]*<([^<>]+)>$/.exec(cell)?.[1] ?? cell).replace(/^mailto:/i, '');
+/** Addresses arrive as mail programs and links copy them: `Ana <ana@example.org>;`, `mailto:ana@example.org`. */
+function bareAddress(cell: string): string {
+  const text = cell.normalize('NFKC').replace(/ ?[.,;]$/, '');
+  return (/^[^@]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').replaceAll('’', "'");
+}
 
 export const ATTENDEE_FIELDS = {
   email: {
@@ -29,7 +31,7 @@ export const ATTENDEE_FIELDS = {
   lastName: {
     label: 'Last name',
     aliases: words(
-      'surname, family name, last, apellidos, apellido, apelido, sobrenome, cognome, nom de famille, nachname, achternaam',
+      'surname, family name, last, apellidos, apellido, primer apellido, apelido, sobrenome, cognome, nom de famille, nachname, achternaam',
     ),
   },
   company: {
@@ -58,6 +60,10 @@ const TYPE_WORDS: Record<RegistrationType, string[]> = {
   staff: words('staff, volunteer, crew, voluntario'),
 };
 
+/** What other systems call someone who holds no place. */
+const NOT_COMING =
+  /^(cancel|refund|anulad|declin|reject|withdr|expired|not (attending|going|coming)|wait|lista de espera|no$)/;
+
 const TEXT = freeText(120);
 
 /** A person as a row describes them. What the row leaves blank is undefined. */
@@ -68,7 +74,8 @@ export interface ListedPerson {
   title?: string;
   phone?: string;
   type?: RegistrationType;
-  cancelled: boolean;
+  /** The row's status, if it says that they hold no place. */
+  notComing?: string;
 }
 
 const oneLine = (cell: string): string => cell.replace(/\s+/g, ' ').trim();
@@ -91,7 +98,8 @@ export function readPerson(cells: Cells, region: CountryCode | undefined): { per
       problem: cells.email ? `${quoted(cells.email)} is not an e-mail address.` : 'The e-mail address is missing.',
     };
 
-  const person: ListedPerson = { email: address.data, cancelled: /^(cancel|refund|anulad)/.test(fold(cells.status)) };
+  const notComing = NOT_COMING.test(keyword(cells.status)) ? quoted(cells.status) : undefined;
+  const person: ListedPerson = { email: address.data, notComing };
   for (const [field, cell] of [
     ['name', fullName(cells)],
     ['company', cells.company],
@@ -103,7 +111,7 @@ export function readPerson(cells: Cells, region: CountryCode | undefined): { per
   }
 
   person.type = (Object.keys(TYPE_WORDS) as RegistrationType[]).find((type) =>
-    TYPE_WORDS[type].includes(fold(cells.type)),
+    TYPE_WORDS[type].includes(keyword(cells.type)),
   );
   const notes =
     cells.type && !person.type

@@ -1,7 +1,7 @@
 import type { Parsed } from '@event-companion/contract';
 import { localDay } from '@event-companion/contract/shared/local-time';
 import { invalid } from '../../../core/refusal';
-import { type ImportField, readTable, type TableRow } from '../../../core/table-import';
+import { commonSpelling, type ImportField, keyword, readTable, type TableRow } from '../../../core/table-import';
 import { toInstant, zoneOf } from '../../../core/zones';
 import type { EventRow } from '../../events/tables';
 import { oneLine, type ProgrammeFile, readableText, readEntries, rowProblem } from './entries';
@@ -128,8 +128,9 @@ function seatsOf(cell: string): string {
 }
 
 function yesOrNo(cell: string, label: string): boolean {
-  if (/^(|no?|false|0|-|nein|non|falso|falsch|faux)$/i.test(cell)) return false;
-  if (/^(y|yes|true|1|x|✓|s[ií]|ja|oui|verdadero|wahr|vrai|break|cancell?ed)$/i.test(cell)) return true;
+  const word = keyword(cell);
+  if (/^(|no?|false|0|nein|non|falso|falsch|faux)$/.test(word)) return false;
+  if (/^(y|yes|true|1|x|✓|si|ja|oui|verdadero|wahr|vrai|break|cancell?ed)$/.test(word)) return true;
   throw rowProblem(`${label} is "${cell.slice(0, 40)}". Write yes or no.`);
 }
 
@@ -167,6 +168,11 @@ export async function readSpreadsheet(
     bytes.toString('latin1', 0, 2) === 'PK' && rows.some(({ cells }) => splitTime(cells.startsAt).clock);
   const calendar = { timezone: event.timezone, days, order: options.dateOrder ?? order, dateIsMidnight };
   const ifMapped = <Value>(field: Field, value: Value): Value | undefined => (mapped.has(field) ? value : undefined);
+  function labelsOf(field: 'room' | 'track'): (cells: Cells) => string {
+    const spell = commonSpelling(rows.map(({ cells }) => oneLine(cells[field])));
+    return (cells) => (ownIds.has(cells.id) ? oneLine(cells[field]) : spell(oneLine(cells[field])));
+  }
+  const [roomOf, trackOf] = [labelsOf('room'), labelsOf('track')];
   const found = await readEntries(
     rows.map(({ row, cells }) => ({
       row,
@@ -177,8 +183,8 @@ export async function readSpreadsheet(
         const isBreak = ifMapped('isBreak', yesOrNo(cells.isBreak, 'Break'));
         return {
           ...readTimes(cells, calendar),
-          room: oneLine(cells.room) || (mapped.has('room') && !isBreak ? '' : event.venue.slice(0, 160)),
-          track: ifMapped('track', oneLine(cells.track)),
+          room: roomOf(cells) || (mapped.has('room') && !isBreak ? '' : event.venue.slice(0, 160)),
+          track: ifMapped('track', trackOf(cells)),
           description: ifMapped('description', exported ? cells.description : readableText(cells.description)),
           seats: ifMapped('seats', seatsOf(cells.seats)),
           speakers: ifMapped(

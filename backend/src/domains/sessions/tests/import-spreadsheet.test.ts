@@ -29,6 +29,20 @@ test('dates and times are read as people write them', async () => {
   expect(await spans(scene)).toEqual(written.map(() => '03-18T13:00 03-18T14:30'));
 });
 
+test('a room, a track and a yes stay one thing however they are typed', async () => {
+  const scene = await Scene.open(server);
+  const rows = ['hall a;RISK;No.', 'Hall A;Risk;-', 'Hall A;Ｒｉｓｋ;ＮＯ', 'Hall A.;Risk;Yes.', 'Hall-A;Risk.;SÍ'];
+  const lines = rows.map((row, index) => `Talk ${index};2027-03-18 1${index}:00;30;${row}`);
+  expect((await scene.import(['Title;Start;Duration;Room;Track;Break', ...lines].join('\n'))).problems).toEqual([]);
+  expect((await scene.sessions()).map(({ room, track, isBreak }) => [room, track, isBreak])).toEqual([
+    ['Hall A', 'Risk', false],
+    ['Hall A', 'Risk', false],
+    ['Hall A', 'Risk', false],
+    ['Hall A', 'Risk', true],
+    ['Hall-A', 'Risk', true],
+  ]);
+});
+
 test('a day/month order that the file does not settle is asked', async () => {
   const scene = await Scene.open(server, { startsAt: '2027-04-03T09:00', endsAt: '2027-04-03T18:00' });
   const file = 'Title,Date,Start,End\nKeynote,03/04/2027,09:00,10:00';
