@@ -16,12 +16,12 @@ program
   .description('run on this machine with the stand-in sign-in, to try the app or develop it')
   .option('--port <number>', 'the port to listen on', port, 4000)
   .option('--data-dir <directory>', 'where the database and media are kept (default: data/local)')
-  .addOption(new Option('--memory', 'keep nothing after stopping').conflicts(['dataDir', 'databaseUrl']))
   .addOption(
     new Option('--sample', 'open a made-up congress that is on now, and keep nothing after stopping')
       .implies({ memory: true })
       .conflicts(['dataDir', 'databaseUrl']),
   )
+  .addOption(new Option('--memory', 'keep nothing after stopping').conflicts(['dataDir', 'databaseUrl']))
   .option('--database-url <url>', 'use PostgreSQL; media stay in the data directory')
   .option('--lan', 'let phones on this network reach it')
   .action(async (options: LocalOptions) => (await import('./local')).runLocal(options));

@@ -88,7 +88,7 @@ export function uploadScene(by: Member, scene: Scene, seed: number): Promise<str
 }
 
 export function uploadPortrait(by: Member, seed: number): Promise<string> {
-  const { ground, glow } = nth(PALETTES, seed + 1);
+  const { ground, glow } = nth(PALETTES, seed + Math.floor(seed / 4));
   const hair = disc(120, 92, 50, nth(['#3A2A22', '#1E1B1A', '#8A8580'], seed));
   return upload(
     by,

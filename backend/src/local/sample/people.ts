@@ -29,8 +29,11 @@ const MEMBERS = list(
     'Sofia Papadopoulou, Min-jun Park, Carla Esposito, Pieter van der Merwe, Noor Rahman, Олена Коваль',
 );
 const FIRST_NAMES = list(
-  'Adriana, Bao, Beatriz, Callum, Dalia, Emeka, Fatima, Gonçalo, Hana, Iván, Joanna, Kenji, Lucía, Malik, Nadia, ' +
-    'Oskar, Paula, Rafael, Sanna, Tariq, Uma, Viktor, Wanjiru',
+  'Adriana, Ahmed, Aiko, Alistair, Anneke, Bao, Beatriz, Björn, Bruno, Callum, Catarina, Chloé, Dalia, Dmitri, ' +
+    'Duarte, Efua, Elif, Emeka, Esther, Farah, Federico, Freya, Gabriel, Gonçalo, Gwen, Hana, Hugo, Ibrahim, ' +
+    'Inês, Iván, Jamal, Joanna, Julien, Kavya, Kenji, Klara, Lars, Lucía, Luis, Magda, Malik, Mei, ' +
+    'Miguel, Nadia, Niamh, Nikos, Oskar, Paula, Pooja, Quentin, Rafael, Rosa, Ruth, Sanna, Sergio, Simone, ' +
+    'Tariq, Teresa, Thabo, Uma, Valentina, Viktor, Wanjiru, Xavier, Yara, Yusuf, Zoë',
 );
 const LAST_NAMES = list(
   'Almeida, Bergström, Castillo, Demir, Eze, Fischer, García, Horváth, Iyer, Jansen, Kaplan, Lefèvre, Moreau, ' +
@@ -82,7 +85,7 @@ export async function signEveryoneUp(stage: Stage): Promise<Cast> {
 export function membershipList(first: number, count: number): { name: string; content: string } {
   const rows = Array.from({ length: count }, (_, offset) => {
     const index = first + offset;
-    const name = `${nth(FIRST_NAMES, index)} ${nth(LAST_NAMES, index * 5)}`;
+    const name = `${nth(FIRST_NAMES, index * 29 + 11)} ${nth(LAST_NAMES, index * 5)}`;
     return [name, addressOf(name, index), nth(COMPANIES, index), nth(TITLES, index)].join(';');
   });
   return { name: 'members.csv', content: ['Name;E-mail;Company;Job title', ...rows].join('\n') };

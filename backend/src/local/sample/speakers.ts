@@ -38,7 +38,7 @@ export async function inviteSpeakers({ stage, params, organizer, speaker, member
     const body = {
       name,
       bio: `${name} ${story}`,
-      photoUrl: index % 4 === 2 ? null : await uploadPortrait(organizer, index),
+      photoUrl: index % 5 === 2 ? null : await uploadPortrait(organizer, index),
       socials: [{ network: 'Website', url: `https://example.org/speakers/${key}` }],
       userId: accounts[key as SpeakerKey],
     };

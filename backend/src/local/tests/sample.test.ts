@@ -1,10 +1,19 @@
+import { readdirSync } from 'node:fs';
 import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../testing';
+import { workspaceForFile } from '../../../testing/command';
 import { Person } from '../../../testing/person';
 import { daytimeZone } from '../sample/daytime-zone';
 
 const server = serverForFile();
+const workspace = workspaceForFile();
+
+test.each(['--data-dir', '--database-url'])('the sample is never put into what %s names', async (flag) => {
+  const { code, output } = await workspace.run(['local', '--sample', flag, 'kept']);
+  expect(output).toContain(`'--sample' cannot be used with option '${flag}`);
+  expect([code, readdirSync(workspace.directory)]).toEqual([1, []]);
+});
 
 test('it is the middle of the day at the congress, whatever the hour at home', () => {
   for (const day of ['2027-01-15', '2027-07-15']) {
