@@ -95,7 +95,7 @@ export function AttendeesConsole({ event }: { event: Event }): ReactNode {
       title={asTable ? `${event.title} · Attendees` : 'Attendees'}
       column={asTable ? 'full' : 'feed'}
       scroll={false}
-      actions={asTable && files}
+      actions={asTable && !waiting && files}
       pinned={
         asTable ? (
           <>
