@@ -24,10 +24,10 @@ async function migrateAlone(pool: pg.Pool, options: OpenOptions): Promise<void> 
   }
 }
 
-export async function openPostgres(url: string, options: OpenOptions = {}): Promise<Database & { pool: pg.Pool }> {
+function openPool(url: string, max: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
-    max: 16,
+    max,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
@@ -35,6 +35,11 @@ export async function openPostgres(url: string, options: OpenOptions = {}): Prom
   // A dropped connection fails the query that uses it, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+export async function openPostgres(url: string, options: OpenOptions = {}): Promise<Database & { pool: pg.Pool }> {
+  const [pool, urgentPool] = [openPool(url, 16), openPool(url, 6)];
   await migrateAlone(pool, options);
 
   // One handle per connection, so that prepared queries are built once inside transactions too.
@@ -59,5 +64,11 @@ export async function openPostgres(url: string, options: OpenOptions = {}): Prom
     }
   }
 
-  return { pool, db: drizzle(pool, config) as unknown as Db, transaction, close: () => pool.end() };
+  return {
+    pool,
+    db: drizzle(pool, config) as unknown as Db,
+    urgentDb: drizzle(urgentPool, config) as unknown as Db,
+    transaction,
+    close: async () => void (await Promise.all([pool.end(), urgentPool.end()])),
+  };
 }

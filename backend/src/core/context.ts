@@ -11,16 +11,18 @@ export type Audience = Topic | readonly string[];
 export class Context {
   readonly services: Services;
   readonly now: Date;
+  readonly #ownDb: Db;
   #transaction: { db: Db; afterCommit: (() => unknown)[] } | undefined;
 
-  constructor(services: Services) {
+  constructor(services: Services, { urgent = false } = {}) {
+    this.#ownDb = (urgent && services.database.urgentDb) || services.database.db;
     this.services = services;
     this.now = services.clock();
   }
 
   /** The open transaction, if there is one. Read it anew after opening one. */
   get db(): Db {
-    return this.#transaction?.db ?? this.services.database.db;
+    return this.#transaction?.db ?? this.#ownDb;
   }
 
   /** Runs `work` in a transaction, or in the one already open. It is run again if PostgreSQL finds a deadlock. */

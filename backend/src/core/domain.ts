@@ -40,18 +40,21 @@ export interface Mounted {
   route: Route;
   handler: (request: never) => Promise<unknown>;
   inTransaction: boolean;
+  urgent: boolean;
 }
 
 /**
  * Pairs a route with its handler. Every method but GET runs in one transaction. Turn that off for a handler that is
  * a single statement, or that does slow work (pictures, PDFs, parsing) and opens `request.transaction` itself.
+ * An urgent handler's statements, outside a transaction, never wait for a connection behind those of other requests.
  */
 export function handle<R extends Route>(
   route: R,
   handler: NoInfer<Handler<R>>,
-  options: { inTransaction?: false } = {},
+  options: { inTransaction?: false; urgent?: true } = {},
 ): Mounted {
-  return { route, handler, inTransaction: options.inTransaction ?? !route.startsWith('GET ') };
+  const { inTransaction = !route.startsWith('GET '), urgent = false } = options;
+  return { route, handler, inTransaction, urgent };
 }
 
 /** A table whose rows belong to an event. `owner` access needs `userId`. */

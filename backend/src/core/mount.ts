@@ -57,7 +57,7 @@ function mountOne(
     throw new Error(`${mounted.route} names no record to judge "${access}" by.`);
 
   async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-    const context = new RequestContext(services);
+    const context = new RequestContext(services, mounted);
     if (access !== 'public') {
       const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
       context.user = token ? await authenticate(context, token) : undefined;

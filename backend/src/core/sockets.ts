@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises';
 import type { Server } from 'socket.io';
 import { inBatches } from './columns';
@@ -6,9 +7,9 @@ import type { Audience } from './context';
 const COALESCE_MS = 400;
 const SHARE_EVERY_MS = 20;
 /** So many sockets are written to in one turn of the event loop. */
-const SLICE = 20;
-/** Each app answers `stale` with requests. This pause between slices keeps a full hall from asking at one instant. */
-const STALE_PAUSE_MS = 50;
+const SLICE = 25;
+/** Each app answers `stale` with requests, so a crowd is told a few at a time, and more slowly while the server is busy. */
+const STALE = { slice: 5, pauseMs: 8, busyShare: 0.6, mostPauses: 10 };
 
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const tokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
@@ -17,6 +18,14 @@ export const tokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
 export type ShareSignals = (io: Server, report: (error: unknown) => void) => Promise<() => Promise<void>>;
 
 type Sent = [audience: Audience, name: string, payload: unknown];
+
+async function lull(): Promise<void> {
+  for (let pauses = 0; pauses < STALE.mostPauses; pauses++) {
+    const before = performance.eventLoopUtilization();
+    await delay(STALE.pauseMs);
+    if (performance.eventLoopUtilization(before).utilization < STALE.busyShare) return;
+  }
+}
 
 /** The sending side of Socket.IO. */
 export class Sockets {
@@ -50,8 +59,9 @@ export class Sockets {
     const { rooms } = this.io.sockets.adapter;
     const roomNames = typeof audience === 'string' ? [audience] : [...new Set(audience)].map(userRoom);
     const socketIds = roomNames.flatMap((room) => [...(rooms.get(room) ?? [])]);
-    for (const [index, slice] of inBatches(socketIds, SLICE).entries()) {
-      if (index > 0) await (name === 'stale' ? delay(STALE_PAUSE_MS) : nextTurn());
+    const [size, pause] = name === 'stale' ? [STALE.slice, lull] : [SLICE, nextTurn];
+    for (const [index, slice] of inBatches(socketIds, size).entries()) {
+      if (index > 0) await pause();
       if (this.#closed) return;
       this.io.local.to(slice).emit(name, payload);
     }

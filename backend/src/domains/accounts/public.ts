@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { inBatches, isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
@@ -16,30 +16,33 @@ export interface NamedPerson {
   phone?: string | null;
 }
 
+/** People as a table named `given`, through one parameter. */
+function givenPeople(people: (NamedPerson & { name: string })[]): SQL {
+  const rows = people.map((person) => ({ ...person, ...searchColumns(person) }));
+  return sql`json_to_recordset(${JSON.stringify(rows)}::text::json)
+    as given(email text, name text, company text, title text, phone text, "publicSearch" text, "staffSearch" text)`;
+}
+
 /**
  * The people behind these addresses, by address. An unknown one gets a row that its owner claims by signing in, and
  * every link made to that row is theirs from then on. A known person's profile is left as it is.
  */
 export async function ensurePeople({ db, now }: Context, people: NamedPerson[]): Promise<Map<string, UserRow>> {
   // A fixed order keeps two imports of the same people from deadlocking.
-  const rows = people
-    .toSorted((a, b) => (a.email < b.email ? -1 : 1))
-    .map(({ email, name, company, title, phone }) => {
-      const person = { email, name: name || email.slice(0, email.indexOf('@')), company, title, phone };
-      return { ...person, ...searchColumns(person), heldEmail: email, createdAt: now };
-    });
-  for (const batch of inBatches(rows))
-    await db.insert(users).values(batch).onConflictDoNothing({ target: users.heldEmail });
-  const found = await db
-    .select()
-    .from(users)
-    .where(
-      isAnyOf(
-        users.heldEmail,
-        people.map((person) => person.email),
-      ),
-    );
-  return new Map(found.map((user) => [user.heldEmail ?? user.email, user]));
+  const inOrder = people.toSorted((a, b) => (a.email < b.email ? -1 : 1));
+  const found = new Map<string, UserRow>();
+  // Small batches, so that a long list does not hold up other requests.
+  for (const batch of inBatches(inOrder, 200)) {
+    const named = batch.map((person) => ({ ...person, name: person.name || person.email.replace(/@.*/, '') }));
+    await db.execute(sql`
+      insert into ${users} (email, name, company, title, phone, public_search, staff_search, held_email, created_at)
+      select *, email, ${now.toISOString()} from ${givenPeople(named)}
+      on conflict (held_email) do nothing`);
+    const emails = batch.map((person) => person.email);
+    for (const user of await db.select().from(users).where(isAnyOf(users.heldEmail, emails)))
+      found.set(user.heldEmail ?? user.email, user);
+  }
+  return found;
 }
 
 export async function ensurePerson(context: Context, person: NamedPerson): Promise<UserRow> {
@@ -49,11 +52,9 @@ export async function ensurePerson(context: Context, person: NamedPerson): Promi
 /** Corrects what an organizer wrote about people who have not signed in. Anyone who has keeps their own profile. */
 export async function correctPeople({ db }: Context, people: (NamedPerson & { name: string })[]): Promise<void> {
   if (people.length === 0) return;
-  const rows = people.map((person) => ({ ...person, ...searchColumns(person) }));
   await db.execute(sql`
     update ${users} set name = given.name, company = given.company, title = given.title, phone = given.phone,
       public_search = given."publicSearch", staff_search = given."staffSearch"
-    from json_to_recordset(${JSON.stringify(rows)}::text::json)
-      as given(email text, name text, company text, title text, phone text, "publicSearch" text, "staffSearch" text)
+    from ${givenPeople(people)}
     where held_email = given.email and auth_subject is null`);
 }

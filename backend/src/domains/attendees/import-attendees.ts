@@ -49,7 +49,7 @@ async function readPeople(
 ): Promise<{ people: Listed[]; problems: ImportProblem[] }> {
   const people = new Map<string, Listed>();
   const problems: ImportProblem[] = [];
-  for (const batch of inBatches(rows, 500)) {
+  for (const batch of inBatches(rows, 100)) {
     await setImmediate();
     for (const { row, cells } of batch) {
       const { person, problem } = readPerson(cells, services.settings.phoneRegion);

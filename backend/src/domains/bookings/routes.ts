@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../core/database';
 import { type Domain, handle } from '../../core/domain';
 import { wholeList } from '../../core/paging';
 import { Repeated } from '../../core/replies';
@@ -14,6 +15,16 @@ import { reserveSeat } from './reserve-seat';
 import { bookings } from './tables';
 import { joinLine, leaveLine } from './wait-for-seat';
 
+const ownBookings = prepared('own_bookings', (db) =>
+  db
+    .select()
+    .from(bookings)
+    .where(
+      and(eq(bookings.userId, sql.placeholder('userId')), eq(bookings.eventId, sql.placeholder('eventId')), holdsSeat),
+    )
+    .orderBy(bookings.createdAt, bookings.id),
+);
+
 export const bookingsDomain: Domain = {
   records: { bookings },
   beforeAccountDeleted: (context, user) => releaseFutureSeats(context, user.id),
@@ -27,13 +38,7 @@ export const bookingsDomain: Domain = {
     handle('POST /sessions/:id/waitlist', joinLine),
     handle('DELETE /sessions/:id/waitlist', leaveLine),
     handle('GET /events/:id/bookings/mine', async ({ db, event, user }) =>
-      wholeList(
-        await db
-          .select()
-          .from(bookings)
-          .where(and(eq(bookings.userId, user.id), eq(bookings.eventId, event.id), holdsSeat))
-          .orderBy(bookings.createdAt, bookings.id),
-      ),
+      wholeList(await ownBookings(db).execute({ userId: user.id, eventId: event.id })),
     ),
     handle('GET /me/agenda', async (request) => {
       const agendas = await personalAgendas(request, request.user.id);

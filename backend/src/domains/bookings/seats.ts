@@ -75,16 +75,25 @@ export async function announceLines(context: Context, eventId: string, sessionId
   );
 }
 
+const removeFromLines = prepared('leave_session_lines', (db) =>
+  db
+    .delete(sessionWaitlist)
+    .where(
+      and(
+        eq(sessionWaitlist.userId, sql.placeholder('userId')),
+        isAnyOf(sessionWaitlist.subjectId, sql.placeholder('sessionIds')),
+      ),
+    )
+    .returning(),
+);
+
 export async function leaveLines(
   context: Context,
   eventId: string,
   userId: string,
   sessionIds: string[],
 ): Promise<void> {
-  const left = await waitingList.remove(
-    context,
-    and(eq(sessionWaitlist.userId, userId), isAnyOf(sessionWaitlist.subjectId, sessionIds)),
-  );
+  const left = await removeFromLines(context.db).execute({ userId, sessionIds });
   if (left.length === 0) return;
   markAgendasStale(context, eventId, [userId]);
   await announceLines(

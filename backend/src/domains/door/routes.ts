@@ -24,7 +24,7 @@ async function undoCheckIn(request: Request<'DELETE /registrations/:id/checkin'>
 
 export const doorDomain: Domain = {
   handlers: [
-    handle('POST /checkins', checkIn, { inTransaction: false }),
+    handle('POST /checkins', checkIn, { inTransaction: false, urgent: true }),
     handle('DELETE /registrations/:id/checkin', undoCheckIn),
     handle('POST /events/:id/walk-ins', admitWalkIn, { inTransaction: false }),
     handle('GET /events/:id/door', doorStatus),

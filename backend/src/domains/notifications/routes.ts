@@ -1,8 +1,8 @@
 import { links } from '@event-companion/contract/shared/links';
-import { and, eq, gt, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, ne, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
-import { only } from '../../core/database';
+import { type Db, only, prepared } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { paging } from '../../core/paging';
 import { conflict } from '../../core/refusal';
@@ -12,25 +12,40 @@ import { deviceTokens, notifications } from './tables';
 /** An announcement sent again this soon, as after a lost reply, reaches nobody twice. */
 const REPEAT_WINDOW_MS = 5 * 60_000;
 
-const unreadOf = (userId: string): SQL | undefined =>
+type UserId = string | Placeholder;
+
+const unreadOf = (userId: UserId): SQL | undefined =>
   and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
-async function listInbox({ db, query, user }: Request<'GET /notifications'>): Promise<Result<'GET /notifications'>> {
-  const { after, orderBy, limit, toPage } = paging(
-    [notifications.createdAt, notifications.id],
-    'desc',
-    query.cursor,
-    50,
-  );
-  const rows = await db
+const inboxPaging = (cursor?: string): ReturnType<typeof paging> =>
+  paging([notifications.createdAt, notifications.id], 'desc', cursor, 50);
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from the builder
+function inboxPage(db: Db, userId: UserId, cursor?: string) {
+  const { after, orderBy, limit } = inboxPaging(cursor);
+  return db
     .select()
     .from(notifications)
-    .where(and(eq(notifications.userId, user.id), after))
+    .where(and(eq(notifications.userId, userId), after))
     .orderBy(...orderBy)
     .limit(limit);
+}
+
+// A notice to everybody makes every phone ask for these two.
+const firstPage = prepared('inbox_first_page', (db) => inboxPage(db, sql.placeholder('userId')));
+const unreadCount = prepared('inbox_unread', (db) =>
+  db
+    .select({ unread: count() })
+    .from(notifications)
+    .where(unreadOf(sql.placeholder('userId'))),
+);
+
+async function listInbox({ db, query, user }: Request<'GET /notifications'>): Promise<Result<'GET /notifications'>> {
+  const userId = user.id;
+  const rows = await (query.cursor ? inboxPage(db, userId, query.cursor) : firstPage(db).execute({ userId }));
   return {
-    ...toPage(rows, (row) => [row.createdAt, row.id]),
-    unread: await db.$count(notifications, unreadOf(user.id)),
+    ...inboxPaging().toPage(rows, (row) => [row.createdAt, row.id]),
+    ...only(await unreadCount(db).execute({ userId })),
   };
 }
 
