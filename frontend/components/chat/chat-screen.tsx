@@ -1,7 +1,7 @@
 import type { ChatMessage, Connection } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type FlatList, StyleSheet } from 'react-native';
 import { PersonLine } from '@/components/networking/person-line';
 import { Screen } from '@/components/shell/screen';
 import { IconButton } from '@/components/ui/button';
@@ -37,6 +37,12 @@ function Conversation({ connection: { id, person } }: { connection: Connection }
   const { data = [], loadMore } = chat.messages;
   const rows: (Unsent | ChatMessage)[] = [...chat.unsent, ...data];
   const started = rows.length > 0;
+  const list = useRef<FlatList<Unsent | ChatMessage>>(null);
+
+  function send(): void {
+    chat.send();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function renderRow(row: Unsent | ChatMessage, index: number): ReactElement {
     if (!('position' in row)) return <UnsentBubble message={row} chat={chat} />;
@@ -61,10 +67,11 @@ function Conversation({ connection: { id, person } }: { connection: Connection }
       actions={
         <IconButton icon="person-circle-outline" label="Contact card" onPress={() => goTo(links.person(person.id))} />
       }
-      footer={<Composer chat={chat} />}
+      footer={<Composer {...chat} send={send} />}
     >
       {/* Inverted, the list opens at the newest message, stays there as the keyboard opens, and ends at the top. */}
       <List
+        ref={list}
         query={chat.messages}
         items={rows}
         keyExtractor={(row) => ('position' in row ? row.id : row.clientId)}

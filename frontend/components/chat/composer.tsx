@@ -14,7 +14,12 @@ const onWeb = Platform.OS === 'web';
 /** A phone's field grows with its text by itself. */
 const GROWS = { fieldSizing: 'content' } as TextStyle;
 
-export function Composer({ chat: { text, setText, send, connected } }: { chat: Chat }): ReactNode {
+export function Composer({
+  text,
+  setText,
+  send,
+  connected,
+}: Pick<Chat, 'text' | 'setText' | 'send' | 'connected'>): ReactNode {
   const field = useRef<TextInput>(null);
 
   /** In a browser Enter sends and Shift+Enter breaks the line. An Enter that picks a character does neither. */

@@ -23,7 +23,7 @@ const TABS: Section[] = [
   EVENTS,
   { label: 'My agenda', icon: 'time', path: links.myAgenda, covers: /^\/my-agenda/ },
   { label: 'Credential', icon: 'qr-code', path: '/credential', covers: /^\/(credential|scan)/ },
-  { label: 'Connections', icon: 'people', path: links.connections, covers: /^\/(connections|chat)/ },
+  { label: 'Connections', icon: 'people', path: links.connections, covers: /^\/(connections|chat|people)/ },
 ];
 
 export const INBOX: Section = {

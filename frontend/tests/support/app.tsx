@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pathOf } from '@event-companion/contract/shared/paths';
 import { create } from 'axios';
-import { render } from '@testing-library/react-native';
+import { render, type RenderOptions } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { SERVER_URL } from '@/constants/server';
@@ -45,8 +45,8 @@ export async function createEvent(fields: object = {}) {
 }
 
 /** Starts the whole app at a path, signed in if someone is given. */
-export async function openApp(path: string, as?: { email: string }) {
+export async function openApp(path: string, as?: { email: string }, options?: RenderOptions) {
   if (as) await signIn(as.email);
   // `renderRouter` would switch to fake timers, under which real network calls stall.
-  return render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+  return render(<ExpoRoot context={getMockContext('./app')} location={path} />, options);
 }
