@@ -9,7 +9,7 @@ import type { FieldState } from '@/hooks/use-form';
 import type { PickedFile } from '@/services/api';
 import { pickPictures } from '@/services/pick-pictures';
 import { toastProblem } from '@/stores/toast';
-import { colors, radius } from '@/styles/tokens';
+import { colors, radius, space } from '@/styles/tokens';
 import { FieldFrame, type FieldLabels } from './field-frame';
 
 type Props = FieldLabels &
@@ -44,7 +44,7 @@ export function PictureField({ label, hint, error, value, onChange, shape, darkG
               width={320}
               alt={`The chosen ${name}`}
               fit={shape === 'logo' ? 'contain' : 'cover'}
-              style={StyleSheet.absoluteFill}
+              style={shape === 'logo' ? styles.inset : StyleSheet.absoluteFill}
             />
           ) : (
             <Icon name={shape === 'round' ? 'person-outline' : 'image-outline'} size={30} />
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
   round: { width: 90, borderRadius: radius.round },
   wide: { width: 160, borderRadius: radius.tile },
   logo: { width: 160, borderRadius: radius.tile, backgroundColor: colors.card },
+  inset: { position: 'absolute', inset: space.md },
   dark: { backgroundColor: colors.teal },
 });
