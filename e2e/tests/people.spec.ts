@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { messages } from '../../backend/src/domains/chat/tables';
 import { connectByScan, networker } from '../../backend/testing/networking';
 import { addSponsor } from '../../backend/testing/sponsors';
 import { button, expect, LAPTOP, shown, test } from '../support/fixtures';
@@ -134,6 +135,31 @@ test('a chat loses and repeats nothing when its link breaks in mid-send', async 
   const everything = ['Sent', 'Receipt lost', 'Missed', 'Never arrived', 'Typed meanwhile'];
   await expect.poll(() => conversation(page)).toEqual(everything);
   expect((await stored()).reverse()).toEqual(everything);
+});
+
+test('with room for a keyboard taken, a chat scrolls back through its pages and returns on a send', async ({
+  server,
+  open,
+}) => {
+  const event = await server.createEvent();
+  const [ana, ben] = [await networker(server, event), await networker(server, event)];
+  const sent = { connectionId: (await connectByScan(ana, ben)).id, senderId: ben.id, createdAt: new Date() };
+  const history = Array.from({ length: 60 }, (_, index) => ({
+    ...sent,
+    position: index + 1,
+    text: `No. ${index + 1}`,
+  }));
+  await server.database.db.insert(messages).values(history);
+  const page = await open(ana, `/chat/${sent.connectionId}`, { viewport: { width: 320, height: 330 } });
+  await expect(shown(page, 'No. 60')).toBeInViewport();
+  await shown(page, 'No. 60').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(shown(page, ben.email)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await say(page, 'Caught up');
+  await expect(page.getByTestId('bubble').filter({ hasText: 'Caught up' })).toBeInViewport();
+  await expect(field(page)).toBeFocused();
 });
 
 test('a new organizer sends an announcement, which fills the inbox of someone who refused pushes', async ({

@@ -49,14 +49,14 @@ function Conversation({ connection: { id, person } }: { connection: Connection }
     const day = deviceDay(row.createdAt, now);
     const earlier = data[index - chat.unsent.length + 1];
     return (
-      <Column gap="sm">
+      <>
         {(!earlier || deviceDay(earlier.createdAt, now) !== day) && (
           <Text variant="label" centered style={styles.day}>
             {day}
           </Text>
         )}
         <Bubble own={row.senderId !== person.id} text={row.text} note={deviceClock(row.createdAt)} />
-      </Column>
+      </>
     );
   }
 
@@ -82,7 +82,12 @@ function Conversation({ connection: { id, person } }: { connection: Connection }
         header={!started && <Introduction person={person} />}
         footer={started && !loadMore && <Introduction person={person} />}
         empty={{ icon: 'chatbubbles-outline', title: 'No messages yet', message: 'Say hello.' }}
-        renderItem={renderRow}
+        onEndReachedThreshold={1}
+        renderItem={(row, index) => (
+          <Column gap="sm" style={styles.row}>
+            {renderRow(row, index)}
+          </Column>
+        )}
       />
     </Screen>
   );
@@ -103,4 +108,9 @@ export function ChatScreen({ connection }: { connection: Connection }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.sm }, day: { marginTop: space.sm } });
+const styles = StyleSheet.create({
+  // On the web the wheel stops at the sum of an inverted list's rows, so the room between them must be inside them.
+  list: { gap: 0 },
+  row: { paddingTop: space.sm },
+  day: { marginTop: space.sm },
+});
