@@ -3,7 +3,7 @@ import { groupInOrder, inNameOrder, type Slot } from './programme-index';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
-const MIN_COLUMN = 220;
+const MIN_COLUMN = 200;
 /** One line of text. A shorter session is drawn this high all the same. */
 const MIN_CELL = 28;
 /** A title over its time. */
@@ -32,10 +32,11 @@ export interface TimetableLayout {
   topOf: (time: number) => number;
 }
 
-/** Pixels a minute: enough for all but the shortest tenth of the sessions to show their title and time. */
+/** Pixels a minute: enough for the shortest session to show its title, and for nine in ten to show their time too. */
 function scaleFor(slots: Slot[]): number {
   const minutes = slots.map(({ start, end }) => (end - start) / MINUTE).sort((a, b) => a - b);
-  return Math.min(6, Math.max(2, FULL_CELL / (minutes[Math.floor(minutes.length / 10)] ?? 60)));
+  const [shortest = 60, short = 60] = [minutes[0], minutes[Math.floor(minutes.length / 10)]];
+  return Math.min(6, Math.max(2, MIN_CELL / shortest, FULL_CELL / short));
 }
 
 /** Sets a room's overlapping cells side by side. Each run of overlaps shares the column among its own lanes. */

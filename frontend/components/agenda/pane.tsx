@@ -30,7 +30,6 @@ export function Pane({ width, height, head, headHeight, side, sideWidth, onScrol
         </View>
       </View>
       <Animated.ScrollView
-        testID="timetable-hours"
         contentOffset={start}
         scrollEventThrottle={16}
         onScroll={scrolledDown}

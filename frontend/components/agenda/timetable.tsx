@@ -165,6 +165,7 @@ export function Timetable({ agenda }: { agenda: Agenda }): ReactNode {
       <View
         role="group"
         aria-label="Timetable"
+        testID="timetable-panel"
         onLayout={({ nativeEvent }) => measured(nativeEvent.layout)}
         style={styles.panel}
       >
@@ -208,7 +209,15 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.hairline },
-  now: { position: 'absolute', left: 0, right: 0, height: 2, backgroundColor: colors.danger, pointerEvents: 'none' },
+  now: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: colors.danger,
+    opacity: 0.6,
+    pointerEvents: 'none',
+  },
   clock: {
     position: 'absolute',
     left: space.sm,
