@@ -45,5 +45,5 @@ export async function reviseProgramme(context: Context, eventId: string): Promis
     .values({ eventId, version: 1 })
     .onConflictDoUpdate({ target: programmeVersions.eventId, set: { version: sql`${programmeVersions.version} + 1` } });
   const paths = ['programme', 'seats', 'speakers', 'bookings/mine'].map((path) => `/events/${eventId}/${path}`);
-  context.markStale(`event:${eventId}`, ...paths, '/sessions/*', '/speakers/*');
+  context.markStale(`event:${eventId}`, ...paths, '/me/agenda', '/sessions/*', '/speakers/*');
 }

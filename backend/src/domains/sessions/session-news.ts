@@ -114,4 +114,6 @@ export async function tellRegistrants(
     return { ...notice, userId, body: notice.body + (warning ?? '') };
   });
   await notifyEach(context, notices);
+  // Their reminders must follow even while no screen of this event is open.
+  context.markStale([...effects.keys()], '/me/agenda');
 }

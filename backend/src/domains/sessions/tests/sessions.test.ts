@@ -109,6 +109,17 @@ test('moving X onto Y while three hold both shows "3" first, then tells those th
   expect((await server.organizer.ok('POST /sessions/:id/check', again)).newlyClashing).toBe(0);
 });
 
+test("a move outdates a holder's own agenda, though they are not looking at the event", async () => {
+  const scene = await Scene.open(server);
+  const talk = await scene.add('Keynote', '09:00', '10:00');
+  const socket = await (await scene.holder(talk)).connect();
+  const stale: string[] = [];
+  socket.on('stale', ({ paths }) => stale.push(...paths));
+  await scene.change(talk, { room: 'Auditorium' });
+  await expect.poll(() => stale, { timeout: 10_000 }).toContain('/me/agenda');
+  socket.close();
+});
+
 test('a cancellation is news, a new title is not, and a reserved session cannot become a break', async () => {
   const scene = await Scene.open(server);
   const talk = await scene.add('Keynote', '09:00', '10:00');
