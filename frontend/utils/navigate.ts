@@ -15,6 +15,12 @@ export function replaceWith(path: string): void {
   else router.replace(path as Href);
 }
 
+/** Goes back to a screen that is still open, as it was left. Any other opens in place of the current one. */
+export function returnTo(path: string): void {
+  if (TAB_PATH.test(path)) goTo(path);
+  else router.dismissTo(path as Href);
+}
+
 /** A screen opened from a link has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

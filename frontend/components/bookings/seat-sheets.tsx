@@ -1,6 +1,7 @@
 import type { Clash, EventSummary } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { clockRange } from '@event-companion/contract/shared/local-time';
+import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -155,13 +156,14 @@ function FullChoice(props: Props): ReactNode {
 }
 
 function RegisterChoice({ refusal: { session }, seat, event }: Props): ReactNode {
+  const here = usePathname();
   function register(): void {
     seat.dismiss();
-    goTo(links.register(event.id, links.session(session.id)));
+    goTo(links.register(event.id, here));
   }
   return (
     <>
-      <Text>{`Seats are for people registered for ${event.title}. You come back to ${session.title} afterwards.`}</Text>
+      <Text>{`Seats are for people registered for ${event.title}. Afterwards you come back here for ${session.title}.`}</Text>
       <Button large label="Register" onPress={register} />
       <Button large look="secondary" label="Not now" onPress={seat.dismiss} />
     </>

@@ -24,7 +24,7 @@ import { type SessionDetail, useProgramme } from '@/hooks/use-sessions';
 import { useSpeaker } from '@/hooks/use-speakers';
 import { colors } from '@/styles/tokens';
 import { dotted, zoneNote } from '@/utils/format';
-import { goTo } from '@/utils/navigate';
+import { goTo, returnTo } from '@/utils/navigate';
 import { indexProgramme } from '@/utils/programme-index';
 import { seatStatus } from '@/utils/seat-status';
 import { SeatBadges, SeatButton } from './seat-control';
@@ -121,7 +121,7 @@ function SessionScreen({ session, event }: { session: SessionDetail; event: Even
           icon="calendar-outline"
           title="Whole agenda"
           subtitle={event.title}
-          onPress={() => goTo(links.agenda(eventId))}
+          onPress={() => returnTo(links.agenda(eventId))}
         />
       </MenuGroup>
     </Screen>

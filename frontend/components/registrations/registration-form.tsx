@@ -15,7 +15,7 @@ import { type Outcome, useAskForPlace } from '@/hooks/use-registering';
 import { useMyRegistration, useWaitingPosition } from '@/hooks/use-registrations';
 import { toast } from '@/stores/toast';
 import { takesRegistrations } from '@/utils/event-status';
-import { goBack, replaceWith } from '@/utils/navigate';
+import { goBack, returnTo } from '@/utils/navigate';
 import { EventBrief } from './event-brief';
 import { OwnDetails } from './own-details';
 import { RegistrationFooter } from './registration-footer';
@@ -64,7 +64,7 @@ export function RegistrationForm({ event, next }: { event: Event; next?: string 
     if ('position' in outcome) {
       toast(`You are number ${outcome.position} on the waiting list`);
       goBack();
-    } else replaceWith(next && isAppPath(next) ? next : links.credential(event.id));
+    } else returnTo(next && isAppPath(next) ? next : links.credential(event.id));
     // Only now is there something to be told about.
     if (push.permission === 'undetermined') push.ask().catch(() => undefined);
   }
