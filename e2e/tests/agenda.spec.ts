@@ -35,18 +35,22 @@ test('acceptance 4: an overlapping session is refused, and Swap gives up every c
   await expect(row(page, 'Panel')).toContainText('Reserved');
   await button(page, 'Reserve Workshop').click();
   await expect(page.getByRole('heading', { name: 'Clashes with Keynote and Panel' })).toBeVisible();
-  const quicker = await (await scene.holder()).ok('POST /sessions/:id/bookings', { params: { id: workshop.id } });
+  await scene.holder(workshop);
   await button(page, 'Swap').click();
   await expect(shown(page, 'You are passed over for as long as you keep Keynote and Panel.')).toBeVisible();
   expect(await seatsOf(ana)).toEqual(['Keynote', 'Panel']);
   await button(page, 'Close').click();
 
-  await scene.change({ id: quicker.sessionId }, { seats: 2 });
+  await scene.change(workshop, { seats: 2 });
   await button(page, 'Reserve Workshop').click();
   await button(page, 'Swap').click();
   await expect(button(page, 'Cancel Workshop')).toBeVisible();
   await expect(button(page, 'Reserve Keynote')).toBeVisible();
   expect(await seatsOf(ana)).toEqual(['Workshop']);
+
+  server.setTime('2027-02-01T10:00:00Z');
+  await scene.change(workshop, { room: 'Roof' });
+  await expect(row(page, 'Workshop')).toContainText(/Roof.*Moved/);
 });
 
 test('acceptance 5: a full session is refused, and its waiting list moves up', async ({ server, open }) => {
@@ -58,7 +62,6 @@ test('acceptance 5: a full session is refused, and its waiting list moves up', a
   const [a, b] = await Promise.all([open(ana, agendaOf(scene)), open(bo, agendaOf(scene))]);
   await expect(row(b, 'Mentoring')).toContainText('1 seat left');
 
-  // The app reads everything again as its socket connects. A count that arrives live shows that this is over.
   await button(a, 'Reserve Mentoring').click();
   await expect(row(b, 'Mentoring')).toContainText('Full');
   await button(b, 'Reserve Mentoring').click();
@@ -143,6 +146,8 @@ test('a visitor in another zone finds a session, registers and comes back to res
   await button(page, 'Register').click();
   await page.getByRole('checkbox').last().click();
   await button(page, 'Confirm registration').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('soren');
+  await link(page, 'Rescue').click();
   await expect(button(page, 'Sponsored by Nordvek')).toBeVisible();
   await expect(shown(page, '09:00–10:00 · 60 min')).toBeVisible();
   await button(page, 'Reserve').click();
@@ -180,6 +185,7 @@ test('during the event it opens on today, and the timetable draws only what is i
   await expect(button(page, 'Cancel Talk 10-18')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(cell('10-18')).toContainText('Reserved');
+  await expect(cell('10-18')).toBeFocused();
 
   await page.setViewportSize(PHONE);
   await expect(row(page, 'Talk \\d+-12').first()).toContainText('Now');

@@ -1,9 +1,15 @@
-import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { type FocusEvent, type KeyboardEvent, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { colors } from '@/styles/tokens';
 import type { Direction } from '@/utils/timetable-layout';
 import type { PaneProps } from './pane-props';
 
 const ARROWS: Record<string, Direction> = { ArrowUp: 'up', ArrowDown: 'down', ArrowLeft: 'left', ArrowRight: 'right' };
+
+/** Focus alone leaves a cell that is partly in view where it is. One that is clicked must not move under the pointer. */
+function reveal({ target, currentTarget }: FocusEvent): void {
+  if (target !== currentTarget && target.matches(':focus-visible'))
+    target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+}
 
 /** Scrolls both ways under fixed labels. The browser holds them in place itself, so they never lag. */
 export function Pane({ width, height, head, headHeight, side, sideWidth, onScroll, ...props }: PaneProps): ReactNode {
@@ -24,12 +30,13 @@ export function Pane({ width, height, head, headHeight, side, sideWidth, onScrol
       data-testid="timetable"
       onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
       onKeyDown={keyDown}
+      onFocus={reveal}
       style={{
         flex: 1,
         minHeight: 0,
         overflow: 'auto',
         display: 'grid',
-        gridTemplate: `${headHeight}px ${height}px / ${sideWidth}px ${width}px`,
+        gridTemplate: `${headHeight}px ${height}px / ${sideWidth}px minmax(${width}px, 1fr)`,
         scrollPadding: `${headHeight}px 0 0 ${sideWidth}px`,
       }}
     >
