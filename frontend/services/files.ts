@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { api, authHeaders } from './api';
 import { ApiError } from './api-error';
+import { newId } from './new-id';
 
 export interface RemoteFile {
   /** A full address on our server. */
@@ -28,8 +29,11 @@ export async function openFile({ url, name, keepAs }: RemoteFile): Promise<void>
   if (!(keepAs && file.exists)) {
     folder.create({ intermediates: true, idempotent: true });
     // Android can leave part of a file behind, which must never be taken for the whole.
-    const partial = new File(folder, 'partial');
-    await File.downloadFileAsync(url, partial, { headers: authHeaders(), idempotent: true }).catch(explainFailure);
+    const partial = new File(folder, `${newId()}.partial`);
+    await File.downloadFileAsync(url, partial, { headers: authHeaders() }).catch(() => {
+      if (partial.exists) partial.delete();
+      return explainFailure();
+    });
     if (file.exists) file.delete();
     partial.move(file);
   }

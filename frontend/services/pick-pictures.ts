@@ -9,7 +9,11 @@ async function forUpload({ uri, width, height, mimeType }: ImagePickerAsset): Pr
   if (Math.max(width, height) > MAX_PICTURE_SIDE)
     context.resize(width > height ? { width: MAX_PICTURE_SIDE } : { height: MAX_PICTURE_SIDE });
   const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await (await context.renderAsync()).saveAsync({ format, compress: 0.85 });
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format, compress: 0.85 });
+  // Their pixels are native memory, which the garbage collector is in no hurry to free.
+  image.release();
+  context.release();
   return { uri: saved.uri, name: `picture.${format}`, type: `image/${format}` };
 }
 

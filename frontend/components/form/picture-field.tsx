@@ -32,7 +32,6 @@ export function PictureField({ label, hint, error, value, onChange, shape, darkG
   }
 
   const choose = (): Promise<void> => pickPictures().then(([file]) => send(file), toastProblem);
-  const canRetry = upload.error && (upload.error.isOffline || upload.error.status >= 429);
 
   return (
     <FieldFrame label={label} hint={hint} error={upload.error ? `The upload failed. ${upload.error.message}` : error}>
@@ -50,7 +49,7 @@ export function PictureField({ label, hint, error, value, onChange, shape, darkG
             <Icon name={shape === 'round' ? 'person-outline' : 'image-outline'} size={30} />
           )}
         </View>
-        {canRetry && <Button label="Retry upload" onPress={() => send(chosen)} />}
+        {upload.error?.isPassing && <Button label="Retry upload" onPress={() => send(chosen)} />}
         <Button look="secondary" label={`${value ? 'Change' : 'Choose'} ${name}`} busy={upload.busy} onPress={choose} />
         {value ? (
           <Button look="quiet" label="Remove" spokenLabel={`Remove ${name}`} onPress={() => onChange(null)} />
