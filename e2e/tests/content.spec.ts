@@ -92,24 +92,28 @@ test('an organizer publishes news, resources and photos, and an attendee sees th
   await button(organizer, 'Discard').click();
   expect((await server.organizer.ok('GET /events/:id/photos', { params: { id: event.id } })).items).toHaveLength(3);
 
-  await expect(button(ana, /^Open photo/)).toHaveCount(3);
-  await button(ana, 'Open photo 2').click();
+  await choose(organizer, 'Add photos', await Promise.all([...'defghi'].map((letter) => photo(`${letter}.jpg`))));
+  await expect(button(ana, /^Open photo/)).toHaveCount(9);
+  await button(ana, 'Open photo 7').click();
   const seeing = async (number: number) => {
-    await expect(shown(ana, `${number} of 3`)).toBeVisible();
     await expect(ana.getByRole('img', { name: `Photo ${number}` })).toBeInViewport({ ratio: 0.99 });
+    await expect(shown(ana, `${number} of 9`)).toBeVisible();
   };
-  await seeing(2);
+  await seeing(7);
   await button(ana, 'Next photo').click();
-  await seeing(3);
+  await seeing(8);
   await ana.keyboard.press('ArrowLeft');
-  await seeing(2);
+  await seeing(7);
   await ana.mouse.move(195, 400);
   await ana.mouse.wheel(-300, 0);
-  await seeing(1);
+  await seeing(6);
+  await ana.setViewportSize({ width: 700, height: 390 });
+  await expect.poll(async () => (await ana.getByRole('img', { name: 'Photo 6' }).boundingBox())?.width).toBe(700);
+  await seeing(6);
   await button(ana, 'Close').click();
   await button(organizer, 'Delete photo 1').click();
   await button(organizer, 'Delete photo').click();
-  await expect(button(ana, /^Open photo/)).toHaveCount(2);
+  await expect(button(ana, /^Open photo/)).toHaveCount(8);
 });
 
 test('acceptance 10: only A, with two sessions, gets a certificate, and a re-run adds none', async ({

@@ -1,6 +1,6 @@
 import type { Photo } from '@event-companion/contract';
-import { type ReactNode, useRef, useState } from 'react';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { type ReactNode, type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Ink } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -8,6 +8,55 @@ import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useArrowKeys } from '@/hooks/use-arrow-keys';
 import { colors, space } from '@/styles/tokens';
+
+interface PagerProps {
+  ref: RefObject<ScrollView | null>;
+  photos: Photo[];
+  index: number;
+  width: number;
+  height: number;
+  onSwipe: (index: number) => void;
+}
+
+/** Every photo has a page, and only the neighbours a picture. A browser would snap back over a FlatList's unbuilt pages. */
+function Pager({ ref, photos, index, width, height, onSwipe }: PagerProps): ReactNode {
+  const placed = useRef(false);
+
+  function place(contentWidth: number): void {
+    if (placed.current || contentWidth === 0) return;
+    placed.current = true;
+    ref.current?.scrollTo({ x: index * width, animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={ref}
+      testID="photo-pager"
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={place}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) =>
+        placed.current && onSwipe(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+      }
+    >
+      {photos.map((photo, at) => (
+        <View key={photo.id} aria-hidden={at !== index} style={{ width, height }}>
+          {Math.abs(at - index) <= 1 && (
+            <Picture
+              url={photo.url}
+              width={Math.min(width, (height * photo.width) / photo.height)}
+              alt={`Photo ${at + 1}`}
+              fit="contain"
+              style={styles.stage}
+            />
+          )}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
 
 interface Props {
   photos: Photo[];
@@ -20,7 +69,7 @@ interface Props {
 /** One photo at a time on the whole screen, turned by a swipe, the buttons or the arrow keys. */
 export function PhotoViewer({ photos: latest, startAt, loadMore, onClose }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const pager = useRef<FlatList<Photo>>(null);
+  const pager = useRef<ScrollView>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [position, setPosition] = useState(startAt);
   // Photos that arrive meanwhile go first in the gallery, and would push the one being looked at aside.
@@ -37,9 +86,13 @@ export function PhotoViewer({ photos: latest, startAt, loadMore, onClose }: Prop
     const next = index + step;
     if (!photos[next]) return;
     setPosition(next);
-    pager.current?.scrollToIndex({ index: next, animated: false });
+    pager.current?.scrollTo({ x: next * width, animated: false });
   }
   useArrowKeys(turn);
+
+  const nearEnd = index >= photos.length - 3;
+  const fetchMore = useEffectEvent(() => loadMore?.());
+  useEffect(() => void (nearEnd && fetchMore()), [nearEnd, index]);
 
   return (
     <Modal
@@ -56,34 +109,14 @@ export function PhotoViewer({ photos: latest, startAt, loadMore, onClose }: Prop
           </Row>
           <View testID="photo-stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
             {width > 0 && (
-              <FlatList
+              <Pager
                 key={width}
                 ref={pager}
-                testID="photo-pager"
-                horizontal
-                pagingEnabled
-                showsHorizontalScrollIndicator={false}
-                data={photos}
-                keyExtractor={({ id }) => id}
-                initialScrollIndex={index}
-                initialNumToRender={1}
-                windowSize={5}
-                getItemLayout={(_, at) => ({ index: at, length: width, offset: at * width })}
-                scrollEventThrottle={32}
-                onScroll={({ nativeEvent }) =>
-                  setPosition(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
-                }
-                onEndReached={loadMore}
-                onEndReachedThreshold={3}
-                renderItem={({ item, index: at }) => (
-                  <Picture
-                    url={item.url}
-                    width={Math.min(width, (height * item.width) / item.height)}
-                    alt={`Photo ${at + 1}`}
-                    fit="contain"
-                    style={{ width, height }}
-                  />
-                )}
+                photos={photos}
+                index={index}
+                width={width}
+                height={height}
+                onSwipe={setPosition}
               />
             )}
           </View>
