@@ -17,3 +17,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-notifications', () => require('./notification-centre').expoNotifications);
+jest.mock(
+  '../../../node_modules/expo-file-system/src/ExpoFileSystem',
+  () => require('./device-files').nativeFileSystem,
+);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
