@@ -1,7 +1,12 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
 import type { TableFormat } from '@event-companion/contract/shared/tables';
 import { stringify } from 'csv-stringify/sync';
-import writeXlsxFile from 'write-excel-file/node';
+import type { Row as SheetRow } from 'write-excel-file/node';
+import { inBatches } from './columns';
 import type { FileReply } from './replies';
+import { mapInTurns } from './turns';
 
 type Value = string | number | null | undefined;
 
@@ -23,32 +28,41 @@ const TYPES: Record<TableFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
+const CSV_OPTIONS = { escape_formulas: true, quoted: true, record_delimiter: 'windows' };
+
 /** The BOM makes Excel read UTF-8. A cell that would run as a formula gets an apostrophe, which the import takes off. */
-function toCsv(headers: string[], body: Value[][]): string {
-  return stringify([headers, ...body], { bom: true, escape_formulas: true, quoted: true, record_delimiter: 'windows' });
+async function toCsv(headers: string[], body: Value[][]): Promise<string> {
+  const parts = await mapInTurns(inBatches([headers, ...body], 50), (rows) => stringify(rows, CSV_OPTIONS));
+  return `\uFEFF${parts.join('')}`;
 }
 
-/** Text cells are typed and formatted as text, so a spreadsheet neither runs them nor reads them as numbers. */
-function toXlsx(headers: string[], body: Value[][]): Promise<Buffer> {
+/** The library writes a sheet without a pause, a second for every 10,000 rows, so it gets a thread of its own. */
+const WRITE_WORKBOOK = `
+  const { parentPort, workerData: { library, rows, options } } = require('node:worker_threads');
+  require(library)(rows.map((row) => JSON.parse(row)), options).toBuffer().then((bytes) => parentPort.postMessage(bytes));`;
+
+/** Text cells are formatted as text, so a spreadsheet neither runs them nor reads them as numbers. */
+async function toXlsx(headers: string[], body: Value[][]): Promise<Buffer> {
   const widthOf = (header: string, index: number): number =>
     body.reduce((widest, values) => Math.max(widest, String(values[index] ?? '').length), header.length);
-  return writeXlsxFile(
-    [
-      headers.map((value) => ({ value, type: String, fontWeight: 'bold' as const })),
-      ...body.map((values) =>
-        values.map((value) => (typeof value === 'string' ? { value, type: String, format: '@' } : (value ?? null))),
-      ),
-    ],
-    {
+  const cellsOf = (values: Value[]): SheetRow =>
+    values.map((value) => (typeof value === 'number' ? value : value ? { value, format: '@' } : null));
+  const heading: SheetRow = headers.map((value) => ({ value, fontWeight: 'bold' }));
+  const workerData = {
+    library: createRequire(import.meta.url).resolve('write-excel-file/node'),
+    rows: [JSON.stringify(heading), ...(await mapInTurns(body, (values) => JSON.stringify(cellsOf(values))))],
+    options: {
       stickyRowsCount: 1,
-      columns: headers.map((header, index) => ({ width: Math.min(50, widthOf(header, index) + 2) })),
+      columns: await mapInTurns(headers, (header, index) => ({ width: Math.min(50, widthOf(header, index) + 2) })),
     },
-  ).toBuffer();
+  };
+  const [bytes] = await once(new Worker(WRITE_WORKBOOK, { eval: true, execArgv: [], workerData }), 'message');
+  return Buffer.from(bytes as Uint8Array);
 }
 
 export async function exportTable<Row>({ name, format, columns, rows }: TableExport<Row>): Promise<FileReply> {
   const headers = columns.map((column) => column.header);
-  const body = rows.map((row) => columns.map((column) => column.value(row)));
-  const bytes = format === 'csv' ? toCsv(headers, body) : await toXlsx(headers, body);
+  const body = await mapInTurns(rows, (row) => columns.map((column) => column.value(row)));
+  const bytes = await (format === 'csv' ? toCsv(headers, body) : toXlsx(headers, body));
   return { bytes, type: TYPES[format], name: `${name}.${format}` };
 }

@@ -1,10 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type ImportProblem, type ProgrammeImport, sessionFields, speakerFields } from '@event-companion/contract';
 import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
 import { compile } from 'html-to-text';
 import { z } from 'zod';
 import { invalid, parseInput, Refusal } from '../../../core/refusal';
 import { cleanCell } from '../../../core/table-import/grid';
+import { mapInTurns } from '../../../core/turns';
 import { checkLength } from '../save-session';
 
 const sourceId = speakerFields.shape.name.optional();
@@ -49,22 +49,6 @@ export interface ProgrammeFile extends Pick<ProgrammeImport, 'layout' | 'dateQue
 export const rowProblem = (message: string): Refusal => invalid({ row: message });
 
 export const oneLine = (text: string): string => cleanCell(text).replace(/\s+/g, ' ');
-
-/** `map` for long work: other requests get a turn every few milliseconds. */
-export async function mapInTurns<Item, Out>(
-  items: readonly Item[],
-  work: (item: Item, index: number) => Out,
-): Promise<Out[]> {
-  const results: Out[] = [];
-  let since = performance.now();
-  for (const item of items) {
-    results.push(work(item, results.length));
-    if (performance.now() - since < 8) continue;
-    await nextTurn();
-    since = performance.now();
-  }
-  return results;
-}
 
 const HTML =
   /<\/(p|div|span|a|b|i|u|em|strong|li|ul|ol|h[1-6]|code|pre|table|blockquote|sub|sup|script)>|<(p|br|hr|li)\s*\/?>|&(amp|nbsp|quot|lt|gt|#\d+);/i;

@@ -1,9 +1,10 @@
 import type { ImportProblem } from '@event-companion/contract';
+import { mapInTurns } from '../../../core/turns';
 import type { EventRow } from '../../events/tables';
 import type { ImportedSpeakers } from '../../speakers/public';
 import type { SessionWithSpeakers } from '../programme';
 import { blankSession } from '../save-session';
-import { mapInTurns, type ProgrammeFile } from './entries';
+import type { ProgrammeFile } from './entries';
 import { digest, digestsOf, matchSessions, nameKey, type Part, PARTS, type Row } from './match-sessions';
 
 export interface Step {

@@ -1,8 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 import { invalid, type Refusal } from '../../../core/refusal';
 import { decodeText } from '../../../core/table-import';
+import { mapInTurns } from '../../../core/turns';
 import { checkedZone, toInstant } from '../../../core/zones';
-import { mapInTurns, oneLine, type ProgrammeFile, readableText, readEntries, rowProblem, type Source } from './entries';
+import { oneLine, type ProgrammeFile, readableText, readEntries, rowProblem, type Source } from './entries';
 import { addDays, minutesOf, readDay, splitTime } from './written-times';
 
 /** frab, pretalx and Pentabarf agree on the names, but on little else, so every value is taken as it comes. */
