@@ -13,8 +13,10 @@ interface Suite {
 const suites: Suite[] = [
   {
     name: 'Server on the embedded database',
-    // The commands' tests choose their own engines, so they run in one pass only.
-    commands: [findPostgres() ? 'npm test -w backend -- --exclude "src/cli/**"' : 'npm test -w backend'],
+    // These choose their own engines or do not depend on one, so they run in one pass only.
+    commands: [
+      findPostgres() ? 'npm test -w backend -- --exclude "src/cli/**" --exclude "src/tests/**"' : 'npm test -w backend',
+    ],
     env: { TEST_ENGINE: 'embedded' },
   },
   {

@@ -38,6 +38,8 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Only a proxy on this machine or a private network may say whose request it passes on.
+    trustProxy: ['loopback', 'uniquelocal'],
     return503OnClosing: false,
     frameworkErrors: handleError,
   });
@@ -53,7 +55,7 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
     ...dependencies,
     signer: new Signer(signingKey),
     deletionHooks: domains.flatMap((domain) => domain.beforeAccountDeleted ?? []),
-    limits: new Limits(),
+    limits: new Limits(options.shareSignals && io),
     sockets: new Sockets(io, report, { shared: stopSharing !== undefined }),
     report,
   };

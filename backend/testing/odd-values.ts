@@ -12,6 +12,9 @@ const span = (first: number, count: number): string =>
 /** Hangul and Arabic ligatures grow several times over when they are taken apart for searching. */
 const GROWING = span(0xac00, 2000) + span(0xfd50, 60) + span(0x3300, 88) + 'ﷺﷻ'.repeat(500);
 
+/** As long as the usual limits of fields, longest first. */
+export const BULKY_TEXTS = [2000, 1000, 500, 300, 200, 160, 120, 40].map((length) => noise(GROWING, length));
+
 export const ODD_TEXTS = [
   ...[
     '',
@@ -40,7 +43,7 @@ export const ODD_TEXTS = [
     '9'.repeat(30),
     '+' + '1'.repeat(30),
   ],
-  ...[40, 120, 160, 200, 300, 500, 1000, 2000].map((length) => noise(GROWING, length)),
+  ...BULKY_TEXTS,
   ...[120, 2000, 10_000].map((length) => 'W'.repeat(length)),
   `${noise(GROWING, 60)}@${noise(GROWING, 180)}.org`,
   ...['Ünï@例え.jp', 'a@b', 'https://例え.jp/\u202e?%', 'https://a.b:99999', 'http://[', 'javascript:1', 'a.b/\\ %zz'],

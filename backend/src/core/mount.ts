@@ -58,12 +58,20 @@ function mountOne(
 
   async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
     const context = new RequestContext(services, mounted);
-    if (access !== 'public') {
-      const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      context.user = token ? await authenticate(context, token) : undefined;
-      if (!context.user) throw signedOut();
-      if (access === 'organizer' && context.user.role !== 'organizer') throw forbidden();
-    }
+    const proceed = (): Promise<FastifyReply> => answer(context, request, reply);
+    // Monitors and offline apps ask for health, which costs one query a second however many ask.
+    if (mounted.route === 'GET /health') return proceed();
+    if (access === 'public') return services.limits.publicCall(mounted.route, request.ip, proceed);
+
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    context.user = token ? await authenticate(context, token) : undefined;
+    if (!context.user) throw signedOut();
+    if (context.user.role === 'organizer') return proceed();
+    if (access === 'organizer') throw forbidden();
+    return endpoint.uploadLimit ? services.limits.upload(context.user.id, proceed) : proceed();
+  }
+
+  async function answer(context: RequestContext, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
     context.params = readParams(request.params as Record<string, string>);
     if (pathGate) context.foundEvent = await pathGate(context.db, context.user, context.params.id ?? '');
 

@@ -5,7 +5,7 @@ import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { serverForFile } from '../../testing';
 import { LiveChapter } from '../../testing/google-provider';
-import { ODD_CURSORS, ODD_TEXTS, ODD_VALUES, variantsOf } from '../../testing/odd-values';
+import { BULKY_TEXTS, ODD_CURSORS, ODD_TEXTS, ODD_VALUES, variantsOf } from '../../testing/odd-values';
 import { Person } from '../../testing/person';
 import { buildScene, type Example, exampleFor, ROUTES, type Scene } from '../../testing/scene';
 import { type Place, placesOf, valueAt, withValue } from '../../testing/scene/inputs';
@@ -113,6 +113,29 @@ async function sendOddInput(route: Route, stranger?: Person) {
   });
 }
 
+/** Fills one text after another to its limit, since some faults need several at once. */
+async function sendBulkyInput(route: Route) {
+  const { body: schema }: Endpoint = endpoints[route];
+  if (!schema) return;
+  let example = await exampleFor(scene, route);
+  const filled: [Place, string][] = [];
+  for (const place of placesFor(endpoints[route], example).filter(([part]) => part === 'body')) {
+    const text = BULKY_TEXTS.find((each) => schema.safeParse(withValue(example, place, each).body).success);
+    if (!text) continue;
+    const request = filled.reduce((input, change) => withValue(input, ...change), withValue(example, place, text));
+    const { status } = await example.as.call(route, request);
+    expect(status, place.join('.')).toBeLessThan(500);
+    if (status >= 300) continue;
+    filled.push([place, text]);
+    if (route.startsWith('POST')) example = await exampleFor(scene, route);
+  }
+}
+
+async function tryRoute(route: Route) {
+  await sendBulkyInput(route);
+  await sendOddInput(route);
+}
+
 /** What was stored goes on into lists, exports, calendars and PDFs. */
 async function readEverything() {
   for (const [route, example] of reads)
@@ -122,7 +145,7 @@ async function readEverything() {
 const isRelay = (route: string) => route.includes('/auth/google/');
 const isChange = (route: string) => route.startsWith('PATCH ');
 
-test.for(ROUTES.filter((route) => !isChange(route) && !isRelay(route)))('%s', options, (route) => sendOddInput(route));
+test.for(ROUTES.filter((route) => !isChange(route) && !isRelay(route)))('%s', options, tryRoute);
 
 test("Google's relay and sign-in, on a live server", options, async () => {
   const chapter = await new LiveChapter().start();
@@ -186,7 +209,7 @@ test('all that was added can be read', options, readEverything);
 
 // These can leave the scene unfit for other examples, so they come last, and the event last of all.
 const changesLast = ROUTES.filter(isChange).sort((a, b) => +a.includes('/events/') - +b.includes('/events/'));
-test.for(changesLast)('%s', options, (route) => sendOddInput(route));
+test.for(changesLast)('%s', options, tryRoute);
 
 test('all that was changed can be read', options, readEverything);
 

@@ -1,6 +1,7 @@
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Event } from '@event-companion/contract';
+import { SHORT_CODE_ALPHABET } from '@event-companion/contract/shared/codes';
 import type { Socket } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { type ServerProcess, TOMORROW, workspaceForFile } from '../../../testing/command';
@@ -86,6 +87,25 @@ describe.runIf(hasPostgres)('two processes on one PostgreSQL and one media direc
     await member.ok('POST /auth/sign-out');
     expect(await dropped).toBe('io server disconnect');
     expect((await onTwo(member).call('GET /me')).status).toBe(401);
+  });
+
+  test('wrong codes count in both, and a code found at its second try counts in neither', async () => {
+    const [guesser, friend] = [await one.attendee(event), await one.attendee(event)];
+    for (const person of [guesser, friend]) await checkIn(person.registration.qrToken);
+    const guess = async (person: Person, code: string) =>
+      (await person.call('POST /attendance', { body: { code } })).status;
+    const wrong = [...SHORT_CODE_ALPHABET].map((letter) => letter.repeat(8));
+    const { shortCode } = friend.registration;
+    await guess(guesser, shortCode);
+    await guesser.ok('POST /connections', { body: { eventId: event.id, shortCode } });
+    for (const code of wrong.slice(0, 19)) await guess(guesser, code);
+
+    // Signals cross in order, so once this one has, the other process has heard of every guess.
+    const socket = await connected(onTwo(guesser));
+    const crossed = new Promise((resolve) => socket.on('stale', ({ paths }) => paths.includes('/me') && resolve(true)));
+    await guesser.ok('PATCH /me', { body: { title: 'Director' } });
+    await crossed;
+    expect([await guess(onTwo(guesser), wrong[19]!), await guess(onTwo(guesser), wrong[20]!)]).toEqual([422, 429]);
   });
 
   test('while media storage fails, files are a 503 and the rest works; afterwards both serve them', async () => {

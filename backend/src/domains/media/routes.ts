@@ -5,6 +5,7 @@ import { keptWidth } from '@event-companion/contract/shared/media';
 import { fileTypeFromBuffer } from 'file-type';
 import { type Domain, handle, type Request, type Result, type Upload } from '../../core/domain';
 import { notFound } from '../../core/refusal';
+import { checkAllowance } from './allowance';
 import { shrink, toStoredPicture } from './pictures';
 import { findMedia, sizedName, urlOf } from './public';
 import { media } from './tables';
@@ -27,14 +28,8 @@ async function asDocument({ name, bytes }: Upload): Promise<Stored> {
   return { bytes, extension, type, downloadName, width: null, height: null };
 }
 
-async function storeUpload({
-  db,
-  now,
-  query,
-  upload,
-  user,
-  services,
-}: Request<'POST /media'>): Promise<Result<'POST /media'>> {
+async function storeUpload(request: Request<'POST /media'>): Promise<Result<'POST /media'>> {
+  const { db, now, query, upload, user, services } = request;
   await services.limits.spend('upload', user.id);
   const kind =
     query.kind ??
@@ -43,6 +38,7 @@ async function storeUpload({
     kind === 'document'
       ? await asDocument(upload)
       : { ...(await toStoredPicture(upload.bytes, kind)), extension: 'webp', type: 'image/webp', downloadName: null };
+  await checkAllowance(request, user, bytes.length);
   const name = `${randomUUID()}.${extension}`;
   await services.files.write(name, bytes);
   try {
