@@ -15,7 +15,6 @@ test('acceptance 6: the rating is hidden at 10:50, and at 11:01 is accepted once
   server.setTime('2027-03-18T10:50:00+01:00');
   const page = await open(ana, `/sessions/${session.id}`);
   await expect(button(page, 'Ask a question')).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await expect(shown(page, 'Rate this session')).toBeHidden();
 
   server.setTime('2027-03-18T11:01:00+01:00');
@@ -27,6 +26,10 @@ test('acceptance 6: the rating is hidden at 10:50, and at 11:01 is accepted once
       { count: 1, average: stars },
     ]);
   }
+  // With everything loaded, only the time can be what hides it.
+  await page.clock.setSystemTime('2027-03-18T10:50:00+01:00');
+  await expect(shown(page, 'Rate this session')).toBeHidden();
+
   const organizer = await open(server.organizer, `/console/events/${event.id}/polls`);
   await button(organizer, /^Session ratings/).click();
   await expect(shown(organizer, 'Average 2.0 of 5 · 1 answer')).toBeVisible();
