@@ -157,7 +157,13 @@ export const bookingEndpoints = {
       "Marks a credential's holder attended, enrolling them first if need be. Refusals: NOT_VALID, NO_SEATS, CLASH, NOT_BOOKABLE, SPEAKING",
     access: 'staff',
     body: z.object({ code, replace }),
-    output: z.object({ name: z.string(), alreadyAttended: z.boolean() }),
+    output: z.object({
+      name: z.string(),
+      bookingId: id,
+      alreadyAttended: z.boolean(),
+      /** Whether they passed the entrance, without which they get no certificate. */
+      checkedIn: z.boolean(),
+    }),
   },
   'GET /events/:id/attendance': {
     summary: 'Reserved, waiting and attended against seats, for each session',
@@ -174,6 +180,12 @@ export const bookingEndpoints = {
     access: 'staff',
     query: searchQuery,
     output: listOf(rosterEntry),
+  },
+  'GET /events/:id/room-codes.pdf': {
+    summary: "The posters of one day's sessions, room by room. Refusal: NO_SESSIONS",
+    access: 'staff',
+    query: z.object({ day: z.iso.date('Give the day as 2027-03-18.') }),
+    output: 'file',
   },
   'GET /sessions/:id/room-code.pdf': { summary: 'The room code as a poster', access: 'staff', output: 'file' },
 } satisfies EndpointMap;

@@ -6,6 +6,7 @@ export const links = {
   console: '/console',
   notifications: '/notifications',
   profile: '/profile',
+  calendar: '/profile/calendar',
   certificates: '/certificates',
   chapterNews: '/news',
   /** The attendee's scanner for credentials, rooms and booths. With `?code=` it acts on that code at once. */
@@ -40,6 +41,7 @@ export const links = {
   editSession: (eventId: string, id: string) => `/console/events/${eventId}/sessions/${id}` as const,
   /** `copyOf` is a session to start from. */
   newSession: (eventId: string, copyOf = '') => `/console/events/${eventId}/sessions/new?copy=${copyOf}` as const,
+  roster: (eventId: string, id: string) => `/console/events/${eventId}/attendance/${id}` as const,
   eventConsole: (eventId: string) => `/console/events/${eventId}` as const,
 };
 

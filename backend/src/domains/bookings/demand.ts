@@ -1,17 +1,12 @@
 import type { Unparsed } from '@event-companion/contract';
-import { formatShortCode } from '@event-companion/contract/shared/codes';
-import { clockRange, dayLabel, localDay } from '@event-companion/contract/shared/local-time';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import { handle } from '../../core/domain';
 import { matchesSearch, paging, wholeList } from '../../core/paging';
-import { posterPdf } from '../../core/pdf';
-import { zoneOf } from '../../core/zones';
 import { users } from '../accounts/tables';
 import { sessions } from '../sessions/tables';
 import { holdsSeat } from './clashes';
-import { sessionRows } from './locks';
 import { roomCodeOf } from './room-code';
 import { bookings, sessionWaitlist } from './tables';
 
@@ -24,6 +19,7 @@ function demandOf({ db }: Context, which: SQL | undefined): Promise<Demand[]> {
       ...{ id, eventId, title, room, track, startsAt, endsAt, cancelled, seats },
       reserved: sessions.seatsTaken,
       waiting: sql<number>`(select count(*)::int from ${sessionWaitlist} w where w.subject_id = ${sessions}.id)`,
+      // The first condition is that of the partial index.
       attended: sql<number>`(select count(*)::int from ${bookings} b
         where b.session_id = ${sessions}.id and b.status <> 'cancelled' and b.status = 'attended')`,
     })
@@ -64,21 +60,5 @@ export const demandHandlers = [
       .orderBy(...page.orderBy)
       .limit(page.limit);
     return page.toPage(rows, (row) => [row.sortKey, row.id]);
-  }),
-
-  handle('GET /sessions/:id/room-code.pdf', async (request) => {
-    const { event } = request;
-    const session = only(await sessionRows(request, [request.params.id]));
-    const { link, shortCode } = roomCodeOf(request, session);
-    const zone = zoneOf(event);
-    return posterPdf(`Room code ${session.title}`, {
-      heading: event.title,
-      subheading: event.venue,
-      title: session.title,
-      subtitle: `${dayLabel(localDay(session.startsAt, zone))}, ${clockRange(session, zone)} · ${session.room}`,
-      qr: link,
-      shortCode: formatShortCode(shortCode),
-      note: 'Scan or type this code in the app to record that you attended.',
-    });
   }),
 ];

@@ -14,7 +14,7 @@ import { holdsSeat } from './clashes';
 import { lockPeople, sessionRows } from './locks';
 import { checkBookable, reserveSeat, type SeatRequest } from './reserve-seat';
 import { roomCodeOf, sessionIdOfCode } from './room-code';
-import { markAgendasStale } from './seats';
+import { markAgendasStale, markRostersStale } from './seats';
 import { type BookingRow, bookings } from './tables';
 
 const notValid = (): Refusal => new Refusal(422, 'NOT_VALID', 'Not valid for this event.');
@@ -28,18 +28,19 @@ async function setStatus(context: Context, id: string, status: 'reserved' | 'att
   if (!booking) throw conflict('BOOKING_CANCELLED', 'This seat was given up.');
   const { eventId, sessionId, userId } = booking;
   if (userId) markAgendasStale(context, eventId, [userId]);
-  context.signalSoon(`attendance:${sessionId}`, (later) =>
-    later.markStale(`door:${eventId}`, `/sessions/${sessionId}/attendance`, `/sessions/${sessionId}/roster`),
-  );
+  markRostersStale(context, eventId, [sessionId]);
   return booking;
 }
 
-/** Enrols the person if they have no seat, and marks them. Returns whether they were marked before. */
-async function attend(context: Context, request: SeatRequest): Promise<boolean> {
+/** Enrols the person if they have no seat, and marks them. */
+async function attend(
+  context: Context,
+  request: SeatRequest,
+): Promise<{ bookingId: string; alreadyAttended: boolean }> {
   const { booking } = await reserveSeat(context, request);
-  if (booking.status === 'attended') return true;
-  await setStatus(context, booking.id, 'attended');
-  return false;
+  const alreadyAttended = booking.status === 'attended';
+  if (!alreadyAttended) await setStatus(context, booking.id, 'attended');
+  return { bookingId: booking.id, alreadyAttended };
 }
 
 async function attendByRoomCode(request: Request<'POST /attendance'>): Promise<Result<'POST /attendance'>> {
@@ -66,7 +67,7 @@ async function attendByRoomCode(request: Request<'POST /attendance'>): Promise<R
   if (now > closesAt)
     throw conflict('ROOM_CODE_CLOSED', `${session.title} is over. Ask an organizer to mark your attendance.`);
 
-  const alreadyAttended = await attend(request, { event, sessionId, userId: user.id });
+  const { alreadyAttended } = await attend(request, { event, sessionId, userId: user.id });
   const attended = and(eq(bookings.userId, user.id), eq(bookings.eventId, event.id), eq(bookings.status, 'attended'));
   return {
     message: alreadyAttended ? 'Already marked as attended' : 'Attendance recorded',
@@ -99,11 +100,12 @@ export const attendanceHandlers = [
 
   handle('POST /sessions/:id/attendance', async (request) => {
     const { event, body, params } = request;
-    const userId = (await findByCode(request, event.id, body.code, request.user.id))?.userId;
+    const registration = await findByCode(request, event.id, body.code, request.user.id);
+    const userId = registration?.userId;
     if (!userId) throw notValid();
     const seat = { event, sessionId: params.id, userId, replace: body.replace, byStaff: true };
-    const alreadyAttended = await attend(request, seat);
+    const marked = await attend(request, seat);
     const { name } = only(await request.db.select({ name: users.name }).from(users).where(eq(users.id, userId)));
-    return { name, alreadyAttended };
+    return { ...marked, name, checkedIn: registration.status === 'checked_in' };
   }),
 ];

@@ -7,7 +7,7 @@ import { registrantIds } from '../notifications/public';
 import { lockSessions } from '../sessions/public';
 import { sessions } from '../sessions/tables';
 import { lockPeople, lockSeating, waitingAt } from './locks';
-import { freeSeats, leaveLines, markAgendasStale, moveUp, waitingList } from './seats';
+import { freeSeats, leaveLines, markAgendasStale, markRostersStale, moveUp, waitingList } from './seats';
 import { bookings, sessionWaitlist } from './tables';
 
 async function release(context: Context, eventId: string, userId: string, which?: SQL): Promise<void> {
@@ -85,5 +85,6 @@ export async function afterSessionsChanged(context: Context, eventId: string): P
     );
     await moveUp(context, event, awaitedIds);
   }
+  markRostersStale(context, eventId, []);
   markAgendasStale(context, eventId, await registrantIds(context, eventId));
 }

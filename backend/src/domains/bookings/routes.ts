@@ -12,6 +12,7 @@ import { attendanceHandlers } from './mark-attendance';
 import { personalAgendas } from './personal-agenda';
 import { releaseFutureSeats } from './public';
 import { reserveSeat } from './reserve-seat';
+import { posterHandlers } from './room-posters';
 import { bookings } from './tables';
 import { joinLine, leaveLine } from './wait-for-seat';
 
@@ -47,5 +48,6 @@ export const bookingsDomain: Domain = {
     ...calendarHandlers,
     ...attendanceHandlers,
     ...demandHandlers,
+    ...posterHandlers,
   ],
 };

@@ -21,6 +21,16 @@ export function markAgendasStale(context: Context, eventId: string, userIds: str
   context.markStale(userIds, '/me/agenda', `/events/${eventId}/bookings/mine`);
 }
 
+/** Keeps the staff's rosters and their overview of demand in step. */
+export function markRostersStale(context: Context, eventId: string, sessionIds: string[]): void {
+  const staff = `door:${eventId}` as const;
+  context.signalSoon(`demand:${eventId}`, (later) => later.markStale(staff, `/events/${eventId}/attendance`));
+  for (const id of sessionIds)
+    context.signalSoon(`roster:${id}`, (later) =>
+      later.markStale(staff, `/sessions/${id}/attendance`, `/sessions/${id}/roster`),
+    );
+}
+
 /** Why nobody can get a seat in this session, if there is a reason other than its size or the time. */
 export function whyNotBookable(event: EventRow, session: SessionRow): string | undefined {
   if (event.status !== 'published') return 'This event is not taking reservations.';
@@ -46,6 +56,7 @@ export async function giveSeat(context: Context, session: SessionRow, userId: st
   const rows = await insertBooking(context.db).execute({ eventId, sessionId, userId, now: context.now });
   await countSeats(context, eventId, [sessionId], 1);
   markAgendasStale(context, eventId, [userId]);
+  markRostersStale(context, eventId, [sessionId]);
   return only(rows);
 }
 
@@ -58,12 +69,14 @@ export async function freeSeats(context: Context, eventId: string, userId: strin
     .returning();
   const sessionIds = freed.map((booking) => booking.sessionId);
   if (sessionIds.length > 0) await countSeats(context, eventId, sessionIds, -1);
+  markRostersStale(context, eventId, sessionIds);
   markAgendasStale(context, eventId, [userId]);
 }
 
 /** Tells everyone how long these sessions' lists now are, and the people on them that their position may have changed. */
 export async function announceLines(context: Context, eventId: string, sessionIds: string[]): Promise<void> {
   announceSeats(context, eventId, sessionIds);
+  markRostersStale(context, eventId, sessionIds);
   const waiters = await context.db
     .select({ userId: sessionWaitlist.userId })
     .from(sessionWaitlist)
