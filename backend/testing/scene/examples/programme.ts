@@ -1,4 +1,5 @@
 import type { SessionBooking } from '@event-companion/contract';
+import { localDay } from '@event-companion/contract/shared/local-time';
 import type { Person } from '../../person';
 import { inHours } from '../cast';
 import { by, type Example, type Examples, on } from '../example';
@@ -123,5 +124,10 @@ export const programmeExamples = {
   'GET /events/:id/attendance': on('event', 'staff'),
   'GET /sessions/:id/attendance': on('session', 'staff'),
   'GET /sessions/:id/roster': on('session', 'staff'),
+  'GET /events/:id/room-codes.pdf': ({ staff, event, runningSession }) => ({
+    as: staff,
+    ...about(event),
+    query: { day: localDay(runningSession.startsAt, event) },
+  }),
   'GET /sessions/:id/room-code.pdf': on('session', 'staff'),
 } satisfies Partial<Examples>;
