@@ -17,7 +17,7 @@ const ignore = (): undefined => undefined;
 onSignOut(() => systemNotices.clear());
 
 /** A phone shows its own banner over the open app too. A browser's would appear far from the page being read. */
-function raise(push: Push): void {
+export function raise(push: Push): void {
   const inApp = (): void => toastPush(push, () => openNotification(push.target, push.id));
   if (Platform.OS === 'web' && AppState.currentState === 'active') inApp();
   else systemNotices.show(push).catch(inApp);

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { api, setAuth } from '@/services/api';
 import { wipeFiles } from '@/services/files';
 import { queryClient } from '@/services/query-client';
+import { setReminders } from '@/services/reminders';
 import { readSaved, wipeSaved, writeSaved } from '@/services/saved-data';
 import { tokenVault } from '@/services/token-vault';
 
@@ -17,7 +18,7 @@ export const useAccount = create<Account>(() => ({ restored: false, user: undefi
 
 const signOutTasks = new Set<() => unknown>();
 
-/** Registers the clean-up of anything else that holds the person's data, such as a store or scheduled reminders. */
+/** Registers the clean-up of anything else that holds the person's data, such as a store. */
 export function onSignOut(task: () => unknown): void {
   signOutTasks.add(task);
 }
@@ -28,7 +29,7 @@ export async function forgetAccount(): Promise<void> {
   useAccount.setState({ user: undefined });
   queryClient.clear();
   await Promise.allSettled([...signOutTasks].map(async (task) => task()));
-  await Promise.allSettled([tokenVault.clear(), wipeSaved(), wipeFiles()]);
+  await Promise.allSettled([tokenVault.clear(), wipeSaved(), wipeFiles(), setReminders([])]);
 }
 
 function sendAs(token: string): void {

@@ -23,7 +23,7 @@ export default function ProfileRoute(): ReactNode {
       <MenuGroup>
         <MenuRow icon="create-outline" title="Edit profile" onPress={() => goTo('/profile/edit')} />
         <MenuRow icon="school-outline" title="Certificates" onPress={() => goTo(links.certificates)} />
-        <MenuRow icon="alarm-outline" title="Calendar" onPress={() => goTo('/profile/calendar')} />
+        <MenuRow icon="alarm-outline" title="Reminders and calendar" onPress={() => goTo(links.calendar)} />
       </MenuGroup>
       <MenuGroup title="Privacy">
         <MenuRow icon="ribbon-outline" title="Shared with sponsors" onPress={() => goTo('/profile/shared-contacts')} />

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { ShareRequest } from '@/components/leads/share-request';
 import { useResponseDelivery } from '@/hooks/use-poll-queue';
 import { usePushDelivery } from '@/hooks/use-push-delivery';
+import { useReminderDelivery } from '@/hooks/use-reminders';
 import { useLiveUpdates } from '@/hooks/use-server-link';
 import { useTouchDelivery } from '@/hooks/use-sponsor-results';
 import { prepareOfflineStart } from '@/services/offline-start';
@@ -10,6 +11,7 @@ import { prepareOfflineStart } from '@/services/offline-start';
 export default function BackgroundWork(): ReactNode {
   useLiveUpdates();
   usePushDelivery();
+  useReminderDelivery();
   useResponseDelivery();
   useTouchDelivery();
   useEffect(prepareOfflineStart, []);
