@@ -1,4 +1,4 @@
-import type { Body, Registration } from '@event-companion/contract';
+import type { Body, Clash, Registration } from '@event-companion/contract';
 import { readCode } from '@event-companion/contract/shared/codes';
 import { links } from '@event-companion/contract/shared/links';
 import { api } from '@/services/api';
@@ -6,8 +6,8 @@ import { ApiError } from '@/services/api-error';
 import { refresh } from '@/services/query-client';
 import { giveFeedback } from '@/services/verdict-feedback';
 import { toast } from '@/stores/toast';
+import { attendanceTally } from '@/utils/attendance-tally';
 import { idsIn } from '@/utils/code-content';
-import { counted } from '@/utils/format';
 import { replaceWith } from '@/utils/navigate';
 import { type Verdict, wrongKind } from '@/utils/verdict';
 import { useMyRegistrations } from './use-registrations';
@@ -32,12 +32,11 @@ async function attend(code: string): Promise<CodeVerdict> {
   const reply = await api('POST /attendance', { body: { code } });
   const { message, session, alreadyAttended, attendedCount, certificateMinSessions } = reply;
   void refresh('/me/agenda', `/events/${session.eventId}/bookings/mine`);
-  const needed = attendedCount < certificateMinSessions ? ` The certificate takes ${certificateMinSessions}.` : '';
   return {
     kind: alreadyAttended ? 'welcome' : 'accepted',
     title: message,
     detail: session.title,
-    note: `${counted(attendedCount, 'session')} attended.${needed}`,
+    note: `${attendanceTally(attendedCount, certificateMinSessions)} attended.`,
     next: { label: 'Open', path: links.session(session.id) },
   };
 }
@@ -65,8 +64,16 @@ function explain(error: unknown): CodeVerdict {
   if (error.isDenial || error.fields.eventId) return NOT_VALID;
   if (error.isOffline)
     return { kind: 'refused', title: error.message, note: 'Scan it again when you are back online.' };
-  const next = error.code === 'CLASH' ? { label: 'My agenda', path: links.myAgenda } : undefined;
-  return { kind: 'refused', title: error.message, next };
+  if (error.code !== 'CLASH') return { kind: 'refused', title: error.message };
+  const canGiveUp = (error.body.clashes as Clash[]).every(({ replaceable }) => replaceable);
+  return canGiveUp
+    ? {
+        kind: 'refused',
+        title: error.message,
+        note: 'Cancel it, then scan again.',
+        next: { label: 'My agenda', path: links.myAgenda },
+      }
+    : { kind: 'refused', title: error.message, note: "Ask the room's staff to scan your credential." };
 }
 
 /** Does what a code is for: connects with a credential's holder, records attendance in a room, or opens a booth's page. */
