@@ -6,7 +6,7 @@ import { socketTransport } from '@/services/chat/socket-transport';
 import { useIsFocused } from '@/services/navigation';
 import { newId } from '@/services/new-id';
 import { refresh } from '@/services/query-client';
-import { changeDraft, type Unsent, useChatDraft } from '@/stores/chat-drafts';
+import { changeDraft, dropUnsent, failUnsent, type Unsent, useChatDraft } from '@/stores/chat-drafts';
 import { type Loadable, useApiList } from './use-api';
 import { useOnline } from './use-live';
 
@@ -70,21 +70,21 @@ export function useChat(connectionId: string): Chat {
   const messages = useMessages(connectionId);
   const { text, unsent } = useChatDraft(connectionId);
   const stored = new Set(messages.data?.map(({ clientId }) => clientId));
+  // One whose receipt was lost turns up in the history.
+  const landed = unsent.find(({ clientId }) => stored.has(clientId));
+  useEffect(() => landed && dropUnsent(connectionId, landed), [connectionId, landed]);
   useReadMark(connectionId, messages.data?.[0]?.position, connected);
 
   const setText = (typed: string): void => changeDraft(connectionId, () => ({ text: typed }));
-  const changeUnsent = (change: (all: Unsent[]) => Unsent[]): void =>
-    changeDraft(connectionId, (draft) => ({ unsent: change(draft.unsent) }));
-  const discard = ({ clientId }: Unsent): void => changeUnsent((all) => all.filter((one) => one.clientId !== clientId));
+  const discard = (message: Unsent): void => dropUnsent(connectionId, message);
 
   function deliver({ clientId, text }: Unsent): void {
     const message = { clientId, text };
     discard(message);
-    changeUnsent((all) => [message, ...all]);
+    changeDraft(connectionId, (draft) => ({ unsent: [message, ...draft.unsent] }));
     transport.send({ ...message, connectionId }).then(
       () => discard(message),
-      (error: Error) =>
-        changeUnsent((all) => all.map((one) => (one.clientId === clientId ? { ...one, problem: error.message } : one))),
+      (error: Error) => failUnsent(connectionId, { ...message, problem: error.message }),
     );
   }
 
@@ -96,7 +96,6 @@ export function useChat(connectionId: string): Chat {
 
   return {
     messages,
-    // One whose receipt was lost turns up in the history.
     unsent: unsent.filter(({ clientId }) => !stored.has(clientId)),
     connected,
     text,

@@ -33,3 +33,14 @@ export function changeDraft(connectionId: string, change: (draft: ChatDraft) => 
     return { [connectionId]: { ...draft, ...change(draft) } };
   });
 }
+
+export function dropUnsent(connectionId: string, { clientId }: Unsent): void {
+  changeDraft(connectionId, ({ unsent }) => ({ unsent: unsent.filter((one) => one.clientId !== clientId) }));
+}
+
+/** Does nothing if the message has turned up meanwhile. */
+export function failUnsent(connectionId: string, failed: Unsent): void {
+  changeDraft(connectionId, ({ unsent }) => ({
+    unsent: unsent.map((one) => (one.clientId === failed.clientId ? failed : one)),
+  }));
+}

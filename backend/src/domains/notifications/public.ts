@@ -41,10 +41,3 @@ export async function registrantIds({ db }: Context, eventId: string): Promise<s
     .where(and(eq(registrations.eventId, eventId), ne(registrations.status, 'cancelled')));
   return rows.flatMap((row) => row.userId ?? []);
 }
-
-/** Returns how many people were told. */
-export async function notifyRegistrants(context: Context, eventId: string, notice: Notice): Promise<number> {
-  const userIds = await registrantIds(context, eventId);
-  await notify(context, userIds, notice);
-  return userIds.length;
-}

@@ -45,7 +45,7 @@ test('every table that refers to a person, or to a row that goes with them, has 
   expect({ withoutRule, withoutKey }).toEqual({ withoutRule: [], withoutKey: [] });
 });
 
-test('someone who did everything leaves no name, address, phone or id in any table, and the totals hold', async () => {
+test('someone who did everything leaves no name, address, phone or id in any table or list, and the totals hold', async () => {
   const { organizer } = server;
   const [event, later, full] = [
     await server.createEvent(),
@@ -112,7 +112,22 @@ test('someone who did everything leaves no name, address, phone or id in any tab
       "select (select count(*)::int from questions) as asked, (select count(*)::int from bookings where status = 'attended') as attended",
     ),
   ];
+  const listsNamingHer = async () => {
+    const lists = {
+      attendees: await organizer.call('GET /events/:id/registrations', inEvent),
+      export: await organizer.call('GET /events/:id/registrations.csv', inEvent),
+      door: await organizer.call('GET /events/:id/door-list', inEvent),
+      programme: await ben.call('GET /events/:id/programme', inEvent),
+      networking: await ben.call('GET /events/:id/attendees', inEvent),
+      inbox: await ben.call('GET /notifications'),
+      leads: await sponsor.rep.call('GET /sponsors/:id/leads.csv', { params: sponsor.params }),
+    };
+    return Object.entries(lists).flatMap(([list, { bytes }]) =>
+      bytes.includes(name) || bytes.includes(email) ? list : [],
+    );
+  };
   const before = await totals();
+  expect(await listsNamingHer()).toEqual(['attendees', 'export', 'door', 'programme', 'networking', 'inbox', 'leads']);
   expect(await tablesHolding('quillfeather')).toEqual(
     expect.arrayContaining(['enquiries', 'member_reports', 'messages', 'notifications', 'speakers', 'users']),
   );
@@ -122,6 +137,7 @@ test('someone who did everything leaves no name, address, phone or id in any tab
 
   for (const trace of ['quillfeather', email, phone.slice(1), zora.id, 'her-phone'])
     expect({ trace, tables: await tablesHolding(trace) }).toEqual({ trace, tables: [] });
+  expect(await listsNamingHer()).toEqual([]);
   expect(await totals()).toEqual(before);
   expect((await ben.ok('GET /me/registrations')).items.map(({ eventId }) => eventId)).toContain(later.id);
   await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, false]);
