@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
+import { keyboardScrolling } from '@/components/ui/keyboard-scrolling';
 import { Column, Row } from '@/components/ui/layout';
 import { PageFrame, PageViewport } from '@/components/ui/page-frame';
 import { NotLoaded } from '@/components/ui/states';
@@ -87,7 +88,11 @@ export function Screen({
         <PageViewport value={{ view, hiddenBelow: underTabBar ? bottomEdge + layout.tabBar : 0 }}>
           <View ref={view} collapsable={false} style={styles.fill}>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[frame, styles.content]}>
+              <ScrollView
+                {...keyboardScrolling}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[frame, styles.content]}
+              >
                 {children}
               </ScrollView>
             ) : (

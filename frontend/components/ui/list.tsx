@@ -4,6 +4,7 @@ import type { Loadable } from '@/hooks/use-api';
 import { colors, space } from '@/styles/tokens';
 import { Banner } from './banner';
 import { Button } from './button';
+import { keyboardScrolling } from './keyboard-scrolling';
 import { Column } from './layout';
 import { PageFrame } from './page-frame';
 import { Empty, type EmptyProps, NotLoaded } from './states';
@@ -69,6 +70,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       contentContainerStyle={[frame, { gap: space.md }, contentContainerStyle]}
+      {...keyboardScrolling}
       {...props}
     />
   );
