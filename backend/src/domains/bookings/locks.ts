@@ -77,6 +77,14 @@ export async function lockSeating(
   return { event, registration: locked.find((row) => row.userId === userId), sessionIds: [...ids] };
 }
 
+const namedSessions = prepared('named_sessions', (db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(isAnyOf(sessions.id, sql.placeholder('ids')))
+    .orderBy(sessions.startsAt, sessions.id),
+);
+
 export function sessionRows({ db }: Context, ids: string[]): Promise<SessionRow[]> {
-  return db.select().from(sessions).where(isAnyOf(sessions.id, ids)).orderBy(sessions.startsAt, sessions.id);
+  return namedSessions(db).execute({ ids });
 }

@@ -5,7 +5,7 @@ import { only } from '../../core/database';
 import { conflict, invalid, notFound, type Refusal } from '../../core/refusal';
 import type { EventRow } from '../events/tables';
 import { notRegistered } from '../registrations/public';
-import { lockSessions, seatsLeft } from '../sessions/public';
+import { seatsLeft } from '../sessions/public';
 import type { SessionRow } from '../sessions/tables';
 import { clashRefusal, type Commitment, commitmentsDuring } from './clashes';
 import { lockPeople, lockSeating, sessionRows } from './locks';
@@ -51,12 +51,12 @@ async function readReplaced({ db }: Context, { event, userId, replace = [] }: Se
 
 type Seat = { booking: BookingRow; isNew: boolean };
 
-/** The checks that every way to a seat shares. The person is locked; the session is locked here. */
+/** The checks that every way to a seat shares. The person is locked; the session is locked only by the booking itself. */
 async function takeSeat(context: Context, request: SeatRequest): Promise<Seat> {
   const { event, sessionId, userId, byStaff } = request;
   // Done first to keep the session's lock short. A refusal rolls it back.
   await leaveLines(context, event.id, userId, [sessionId]);
-  const [session] = await lockSessions(context, [sessionId]);
+  const [session] = await sessionRows(context, [sessionId]);
   if (!session) throw notFound();
   checkBookable(context, event, session, true);
   const { own, clashes } = await commitmentsDuring(context, userId, session);
@@ -72,7 +72,9 @@ async function takeSeat(context: Context, request: SeatRequest): Promise<Seat> {
     (byStaff || context.now < held.startsAt);
   if (clashes.length > 0) throw clashRefusal(clashes, mayGiveUp);
 
-  return { booking: await giveSeat(context, session, userId), isNew: true };
+  const booking = await giveSeat(context, session, userId);
+  // The session filled or changed meanwhile, and is judged again as it now is.
+  return booking ? { booking, isNew: true } : takeSeat(context, request);
 }
 
 /** The old seats are freed first. A refusal then rolls the transaction back, so a failed swap loses nothing. */

@@ -3,12 +3,12 @@ import { links } from '@event-companion/contract/shared/links';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
-import { only, prepared } from '../../core/database';
+import { prepared } from '../../core/database';
 import { WaitingList } from '../../core/waiting-list';
 import { zoneOf } from '../../core/zones';
 import type { EventRow } from '../events/tables';
 import { notify } from '../notifications/public';
-import { announceSeats, countSeats, seatsLeft } from '../sessions/public';
+import { announceSeats, releaseSeats, seatsLeft, takingSeat } from '../sessions/public';
 import type { SessionRow } from '../sessions/tables';
 import { commitmentsDuring } from './clashes';
 import { sessionRows } from './locks';
@@ -38,26 +38,32 @@ export function whyNotBookable(event: EventRow, session: SessionRow): string | u
   return session.isBreak ? 'A break needs no reservation.' : undefined;
 }
 
-const insertBooking = prepared('insert_booking', (db) =>
-  db
-    .insert(bookings)
-    .values({
-      eventId: sql.placeholder('eventId'),
-      sessionId: sql.placeholder('sessionId'),
-      userId: sql.placeholder('userId'),
-      createdAt: sql.placeholder('now'),
-    })
-    .returning(),
-);
+/** One statement counts the seat and books it, so in a rush the session's row is locked only from here to the commit. */
+const bookSeat = prepared('book_seat', (db) => {
+  const seat = db.$with('seat', {}).as(takingSeat(sql.placeholder('sessionId'), sql.placeholder('revision')));
+  const booking = {
+    id: sql`gen_random_uuid()`.as('id'),
+    eventId: sql`seat.event_id`.as('event_id'),
+    sessionId: sql`seat.id`.as('session_id'),
+    userId: sql`${sql.placeholder('userId')}::uuid`.as('user_id'),
+    status: sql`'reserved'`.as('status'),
+    createdAt: sql`${sql.placeholder('now')}::timestamptz`.as('created_at'),
+  };
+  return db.with(seat).insert(bookings).select(db.select(booking).from(seat)).returning();
+});
 
-/** The caller holds the person's lock and the session's, and has checked for room and for clashes. */
-export async function giveSeat(context: Context, session: SessionRow, userId: string): Promise<BookingRow> {
-  const { id: sessionId, eventId } = session;
-  const rows = await insertBooking(context.db).execute({ eventId, sessionId, userId, now: context.now });
-  await countSeats(context, eventId, [sessionId], 1);
+/**
+ * The caller holds the person's lock and has checked this copy of the session for clashes. Resolves to undefined if
+ * the session has filled or changed since, which it cannot have if the caller holds its lock too.
+ */
+export async function giveSeat(context: Context, session: SessionRow, userId: string): Promise<BookingRow | undefined> {
+  const { id: sessionId, eventId, revision } = session;
+  const [booking] = await bookSeat(context.db).execute({ sessionId, revision, userId, now: context.now.toISOString() });
+  if (!booking) return undefined;
+  announceSeats(context, eventId, [sessionId]);
   markAgendasStale(context, eventId, [userId]);
   markRostersStale(context, eventId, [sessionId]);
-  return only(rows);
+  return booking;
 }
 
 /** Cancels those of one person's bookings that are still reserved. The caller holds `lockSeating` and then moves up. */
@@ -68,7 +74,7 @@ export async function freeSeats(context: Context, eventId: string, userId: strin
     .where(and(isAnyOf(bookings.id, ids), eq(bookings.status, 'reserved')))
     .returning();
   const sessionIds = freed.map((booking) => booking.sessionId);
-  if (sessionIds.length > 0) await countSeats(context, eventId, sessionIds, -1);
+  await releaseSeats(context, eventId, sessionIds);
   markRostersStale(context, eventId, sessionIds);
   markAgendasStale(context, eventId, [userId]);
 }
@@ -128,8 +134,7 @@ export async function moveUp(context: Context, event: EventRow, sessionIds: stri
         const { own, clashes } = await commitmentsDuring(context, userId, session);
         if (own) return 'dropped';
         if (clashes.length > 0) return 'skipped';
-        await giveSeat(context, session, userId);
-        return 'admitted';
+        return (await giveSeat(context, session, userId)) ? 'admitted' : 'skipped';
       },
     );
     markAgendasStale(context, event.id, affectedIds);

@@ -1,4 +1,4 @@
-import { asc, sql } from 'drizzle-orm';
+import { asc, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/database';
@@ -14,10 +14,10 @@ const lockedSessions = prepared('lock_sessions', (db) =>
   db.select().from(sessions).where(isNamed).orderBy(asc(sessions.id)).for('no key update'),
 );
 
-const seatsChange = prepared('count_seats', (db) =>
+const oneSeatFewer = prepared('release_seats', (db) =>
   db
     .update(sessions)
-    .set({ seatsTaken: sql`${sessions.seatsTaken} + ${sql.placeholder('change')}` })
+    .set({ seatsTaken: sql`${sessions.seatsTaken} - 1` })
     .where(isNamed),
 );
 
@@ -26,15 +26,21 @@ export function lockSessions({ db }: Context, sessionIds: readonly string[]): Pr
   return lockedSessions(db).execute({ sessionIds });
 }
 
-/** Counts seats taken or given back in each of these sessions. The caller holds their locks and has checked their limits. */
-export async function countSeats(
-  context: Context,
-  eventId: string,
-  sessionIds: readonly string[],
-  change: number,
-): Promise<void> {
+/**
+ * The counting of a seat, as a step of the statement that books it. It returns the session's `id` and `event_id`, or no
+ * row if the session is full or no longer as it was at that revision. One that waited for the lock judges that again.
+ */
+export function takingSeat(sessionId: Placeholder, revision: Placeholder): SQL {
+  return sql`update ${sessions} set seats_taken = seats_taken + 1
+    where id = ${sessionId} and revision = ${revision} and not cancelled and not is_break
+      and (seats is null or seats_taken < seats)
+    returning id, event_id`;
+}
+
+/** Counts one seat given back in each of these sessions. The caller holds their locks. */
+export async function releaseSeats(context: Context, eventId: string, sessionIds: readonly string[]): Promise<void> {
   if (sessionIds.length === 0) return;
-  await seatsChange(context.db).execute({ sessionIds, change });
+  await oneSeatFewer(context.db).execute({ sessionIds });
   announceSeats(context, eventId, sessionIds);
 }
 
