@@ -49,7 +49,11 @@ const bookSeat = prepared('book_seat', (db) => {
     status: sql`'reserved'`.as('status'),
     createdAt: sql`${sql.placeholder('now')}::timestamptz`.as('created_at'),
   };
-  return db.with(seat).insert(bookings).select(db.select(booking).from(seat)).returning();
+  return db
+    .with(seat)
+    .insert(bookings)
+    .select(db.select(booking).from(sql`seat`))
+    .returning();
 });
 
 /**
