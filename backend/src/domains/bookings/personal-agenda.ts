@@ -45,11 +45,12 @@ export interface OwnAgenda {
 
 export async function personalAgendas(context: Context, personId: string): Promise<OwnAgenda[]> {
   const { db, now } = context;
-  const [eventRows, rows, places] = await Promise.all([
+  const [eventRows, rows] = await Promise.all([
     ownEvents(db).execute({ userId: personId }),
     ownSessions(db).execute({ userId: personId }),
-    waitingList.places(context, eq(sessionWaitlist.userId, personId)),
   ]);
+  const waits = rows.some(({ booking }) => !booking);
+  const places = waits ? await waitingList.places(context, eq(sessionWaitlist.userId, personId)) : [];
   const positions = new Map(places.map((place) => [place.subjectId, place.position]));
   const entries = rows
     .filter(({ session, booking, speaking }) => booking || speaking || now < session.endsAt)
