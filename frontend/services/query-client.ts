@@ -41,7 +41,10 @@ export async function restoreQuery(key: QueryKey): Promise<void> {
   if (!query || data === undefined || query.state.data !== undefined) return;
   if (query.state.error instanceof ApiError && query.state.error.isDenial) return;
   onDevice.set(query, data);
-  query.setState({ ...query.state, data, dataUpdatedAt: 1, status: query.state.error ? 'error' : 'success' });
+  const { error } = query.state;
+  // Only data set this way outlives the cancelling of a call that began before it.
+  query.setData(data, { updatedAt: 1, manual: true });
+  if (error) query.setState({ ...query.state, error, status: 'error' });
 }
 
 queryCache.subscribe((event) => {
@@ -68,6 +71,11 @@ export function refresh(...paths: string[]): Promise<void> {
   // A first load that is under way may predate the change, and invalidating alone would wait for it.
   void queryClient.cancelQueries(filter);
   return queryClient.invalidateQueries(filter);
+}
+
+/** Reads again what is in memory and on no screen. */
+export function refetchIdle(): Promise<unknown> {
+  return Promise.allSettled(queryCache.findAll({ type: 'inactive' }).map((query) => query.fetch()));
 }
 
 /** Puts what the server has just said into a `useApiQuery`. Returning undefined leaves it alone. */
