@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CredentialCard } from '@/components/registrations/credential-card';
 import { CredentialSwitch } from '@/components/registrations/credential-switch';
+import { CrashGuard } from '@/components/shell/crash-guard';
 import { Screen } from '@/components/shell/screen';
 import { Empty, Loaded } from '@/components/ui/states';
 import { useLaterCode } from '@/hooks/use-later-code';
@@ -34,7 +35,7 @@ function Credentials({ registrations }: { registrations: Registration[] }): Reac
       <CredentialCard registration={shown} now={now}>
         <CredentialSwitch all={all} shown={shown} onChange={(event) => router.setParams({ event })} />
       </CredentialCard>
-      {later && <later.CredentialExtras registration={shown} now={now} />}
+      <CrashGuard silent>{later && <later.CredentialExtras registration={shown} now={now} />}</CrashGuard>
     </>
   );
 }

@@ -9,7 +9,7 @@ export function TabScene({ children }: { children: ReactNode }): ReactNode {
   const isCurrent = useNavigationState((state) => state.routes[state.index]?.key === key);
   return (
     <View style={{ flex: 1, display: isCurrent ? 'flex' : 'none' }}>
-      <CrashGuard>{children}</CrashGuard>
+      <CrashGuard kind="tab">{children}</CrashGuard>
     </View>
   );
 }
