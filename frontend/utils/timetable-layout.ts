@@ -6,8 +6,8 @@ const HOUR = 60 * MINUTE;
 const MIN_COLUMN = 200;
 /** One line of text. A shorter session is drawn this high all the same. */
 const MIN_CELL = 28;
-/** A title over its time. */
-const FULL_CELL = 50;
+/** Two lines of title over the time. */
+const FULL_CELL = 68;
 
 export interface Box {
   left: number;
@@ -37,6 +37,14 @@ function scaleFor(slots: Slot[]): number {
   const minutes = slots.map(({ start, end }) => (end - start) / MINUTE).sort((a, b) => a - b);
   const [shortest = 60, short = 60] = [minutes[0], minutes[Math.floor(minutes.length / 10)]];
   return Math.min(6, Math.max(2, MIN_CELL / shortest, FULL_CELL / short));
+}
+
+/** By name, but the room that opens the day leads. It is usually the main hall, and must not start out of view. */
+function roomOrder(slots: Slot[]): string[] {
+  const roomsOf = (some: Slot[]): string[] => inNameOrder(some.map(({ session }) => session.room));
+  const talks = slots.filter(({ session }) => !session.isBreak);
+  const opening = roomsOf(talks.filter(({ start }) => start === talks[0]?.start));
+  return [...new Set([...opening.slice(0, 1), ...roomsOf(slots)])];
 }
 
 /** Sets a room's overlapping cells side by side. Each run of overlaps shares the column among its own lanes. */
@@ -74,7 +82,7 @@ export function layOutTimetable(slots: Slot[], zone: EventZone, viewWidth: numbe
   const isAlone = (slot: Slot): boolean =>
     !slots.some((other) => other !== slot && other.start < slot.end && slot.start < other.end);
   const spanning = new Set(slots.filter((slot) => slot.session.isBreak && isAlone(slot)));
-  const names = inNameOrder(slots.filter((slot) => !spanning.has(slot)).map(({ session }) => session.room));
+  const names = roomOrder(slots.filter((slot) => !spanning.has(slot)));
   const column = Math.max(MIN_COLUMN * fontScale, viewWidth / Math.max(1, names.length));
   const width = Math.max(viewWidth, column * names.length);
 

@@ -45,6 +45,7 @@ export function TimetableCell({ cell, session, event, own, now, takesFocus, ...p
   const { entry, badges } = seatStatus(session, event, own, now);
   const muted = session.isBreak || session.cancelled;
   const held = !muted && Boolean(entry?.booking || entry?.speaking);
+  const trackFill = session.track ? tint(cell.slot.color) : colors.mint;
   const time = clockRange(session, event);
   const state = dotted(...badges.map(({ label }) => label), props.sponsorName && `Sponsored by ${props.sponsorName}`);
   const facts = dotted(time, state, cell.spans && session.room, speakerNames(session));
@@ -67,7 +68,7 @@ export function TimetableCell({ cell, session, event, own, now, takesFocus, ...p
           height: cell.height - GAP,
           paddingLeft: space.sm + props.indent,
           borderLeftColor: muted ? colors.fieldEdge : cell.slot.color,
-          backgroundColor: held ? colors.teal : muted ? tones.neutral.fill : tint(cell.slot.color),
+          backgroundColor: held ? colors.teal : muted ? tones.neutral.fill : trackFill,
         },
       ]}
     >

@@ -1,5 +1,5 @@
 import { clockTime } from '@event-companion/contract/shared/local-time';
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, use, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SponsorSlot } from '@/components/sponsors/sponsor-slot';
 import { Column } from '@/components/ui/layout';
@@ -61,7 +61,10 @@ function Grid({ agenda: { event, counts }, layout, size, fontScale, onOpen }: Gr
   const [focusedId, setFocusedId] = useState<string>();
   const [steeredId, setSteeredId] = useState<string>();
 
-  const near = { left: x - STEP, top: y - STEP, width: size.width + 2 * STEP, height: size.height + 2 * STEP };
+  // What is in view is shown first, and its margin follows.
+  const near = useDeferredValue(true, false)
+    ? { left: x - STEP, top: y - STEP, width: size.width + 2 * STEP, height: size.height + 2 * STEP }
+    : { left: 0, top: initialY, ...size };
   const focused = layout.cells.find(({ slot }) => slot.session.id === focusedId);
   const drawn = layout.cells.filter((cell) => cell === focused || intersects(cell, near));
   const tabStop = focused ?? drawn.find((cell) => cell.top >= y && cell.left >= x) ?? drawn[0];
@@ -149,27 +152,35 @@ export function Timetable({ agenda }: { agenda: Agenda }): ReactNode {
   const { event, slots, programme, counts } = agenda;
   const frame = use(PageFrame);
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
-  const [size, setSize] = useState<Size>();
+  const panel = useRef<View>(null);
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
   const [openId, setOpenId] = useState<string>();
-  const layout = size && layOutTimetable(slots, event, size.width, fontScale);
+  const size = { width: width - SIDE_WIDTH * fontScale - SCROLL_BAR, height: height - HEAD_HEIGHT * fontScale };
+  const layout = width > 0 && layOutTimetable(slots, event, size.width, fontScale);
   const open = programme.slots.find(({ session }) => session.id === openId);
 
-  function measured({ width, height }: Size): void {
+  function measured(box: Size | undefined): void {
     // A screen behind another measures nothing, and must keep its place.
-    if (width === 0) return;
-    setSize({ width: width - SIDE_WIDTH * fontScale - SCROLL_BAR, height: height - HEAD_HEIGHT * fontScale });
+    if (!box?.width) return;
+    setWidth(Math.round(box.width));
+    setHeight(Math.round(box.height));
   }
+
+  // `onLayout` comes a frame late, which would show an empty panel first.
+  useLayoutEffect(() => measured(panel.current?.getBoundingClientRect?.()), []);
 
   return (
     <Column style={[frame, styles.page]}>
       <View
+        ref={panel}
         role="group"
         aria-label="Timetable"
         testID="timetable-panel"
         onLayout={({ nativeEvent }) => measured(nativeEvent.layout)}
         style={styles.panel}
       >
-        {size && layout && (
+        {layout && (
           <Grid
             key={agenda.selection}
             agenda={agenda}
