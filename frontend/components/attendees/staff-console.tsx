@@ -1,14 +1,15 @@
 import type { StaffMember } from '@event-companion/contract';
 import { type ReactNode, useState } from 'react';
-import { RemovablePerson } from '@/components/console/removable-person';
 import { TextField } from '@/components/form/text-field';
 import { Screen } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useAttendeeChange, useStaff } from '@/hooks/use-attendees';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
+import { RemovablePerson } from './removable-person';
 
 function AppointForm({ eventId }: { eventId: string }): ReactNode {
   const [email, setEmail] = useState('');
@@ -22,7 +23,7 @@ function AppointForm({ eventId }: { eventId: string }): ReactNode {
   }
 
   return (
-    <>
+    <Card>
       <Text>Staff can scan, search and mark attendance at this event, and nothing else.</Text>
       <TextField
         kind="email"
@@ -34,7 +35,7 @@ function AppointForm({ eventId }: { eventId: string }): ReactNode {
         error={error?.fields?.email ?? error?.message}
       />
       <Button label="Appoint as staff" busy={busy} onPress={appoint} />
-    </>
+    </Card>
   );
 }
 

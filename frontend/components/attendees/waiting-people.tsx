@@ -1,9 +1,9 @@
 import type { WaitingPerson } from '@event-companion/contract';
 import type { ReactNode } from 'react';
-import { RemovablePerson } from '@/components/console/removable-person';
 import { List } from '@/components/ui/list';
 import { useAttendeeChange, useWaitingPeople } from '@/hooks/use-attendees';
 import { confirm } from '@/stores/confirm';
+import { RemovablePerson } from './removable-person';
 
 interface Props {
   eventId: string;
