@@ -6,6 +6,9 @@ export type CodeKind = keyof typeof CODE_PREFIX;
 export const SHORT_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTWXYZ';
 export const SHORT_CODE_LENGTH = 8;
 
+/** A room's code works from this long before its session to this long after. */
+export const ROOM_CODE_MARGIN_MS = 15 * 60_000;
+
 const SHORT_CODE = new RegExp(`^[${SHORT_CODE_ALPHABET}]{${SHORT_CODE_LENGTH}}$`);
 const SIGNED_CODE = /(?:^|[?&]CODE=)(EC[A-Z][A-Z2-7]{80})$/;
 

@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
   sideBySide: { flexDirection: 'row' },
   words: { maxWidth: '100%' },
-  beside: { flex: 1, gap: space.lg },
+  beside: { flex: 1, gap: space.lg, paddingRight: space.xl },
   badges: { justifyContent: 'center' },
 });

@@ -17,9 +17,7 @@ function Who({ person: { name, company } }: { person: Listed }): ReactNode {
     <>
       <Avatar name={name} size={40} />
       <Column gap="none" grow>
-        <Text variant="strong" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="strong">{name}</Text>
         {company ? (
           <Text variant="secondary" numberOfLines={1}>
             {company}
@@ -44,11 +42,6 @@ export function RosterRow({ sessionId, entry }: { sessionId: string; entry: Rost
       style={[styles.row, attended && styles.attended]}
     >
       <Who person={entry} />
-      {attended && (
-        <Text variant="caption" color={colors.success}>
-          Attended
-        </Text>
-      )}
       <Icon name={attended ? 'checkbox' : 'square-outline'} size={28} color={attended ? colors.success : colors.teal} />
     </Touchable>
   );

@@ -9,6 +9,7 @@ import { List } from '@/components/ui/list';
 import type { Loadable } from '@/hooks/use-api';
 import { useOwnAgenda } from '@/hooks/use-bookings';
 import { useSessions } from '@/hooks/use-sessions';
+import { space } from '@/styles/tokens';
 import { dayToShow, planDay, spanOf, upsetsOf } from '@/utils/day-plan';
 import { counted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
@@ -66,6 +67,14 @@ export function EventPlan({ agenda, query, now }: Props): ReactNode {
           {days.length > 0 && (
             <Row>
               <DayStrip days={days} value={day} onChange={setDay} />
+              <Button
+                look="quiet"
+                icon="list-outline"
+                label="Agenda"
+                spokenLabel={`Agenda of ${event.title}`}
+                onPress={() => goTo(links.agenda(event.id))}
+                style={{ paddingHorizontal: space.xs }}
+              />
             </Row>
           )}
           {folded > 0 && (

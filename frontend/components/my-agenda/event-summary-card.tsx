@@ -1,4 +1,5 @@
 import type { PersonalAgenda } from '@event-companion/contract';
+import { ROOM_CODE_MARGIN_MS } from '@event-companion/contract/shared/codes';
 import { links } from '@event-companion/contract/shared/links';
 import { dateRange } from '@event-companion/contract/shared/local-time';
 import type { ReactNode } from 'react';
@@ -11,13 +12,10 @@ import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/stats';
 import { Heading, Text } from '@/components/ui/text';
 import { useMyRegistration } from '@/hooks/use-registrations';
-import { colors, space } from '@/styles/tokens';
+import { colors } from '@/styles/tokens';
 import { attendanceTally } from '@/utils/attendance-tally';
 import { dotted, zoneNote } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
-
-/** Room codes work from this long before a session to this long after. */
-const CODE_MARGIN_MS = 15 * 60_000;
 
 interface Props {
   agenda: PersonalAgenda;
@@ -30,7 +28,7 @@ function CertificateProgress({ agenda: { event, entries }, now }: Props): ReactN
   const attended = entries.filter(({ booking }) => booking?.status === 'attended').length;
   const coming = entries.filter(
     ({ session, booking }) =>
-      booking?.status === 'reserved' && !session.cancelled && now < Date.parse(session.endsAt) + CODE_MARGIN_MS,
+      booking?.status === 'reserved' && !session.cancelled && now < Date.parse(session.endsAt) + ROOM_CODE_MARGIN_MS,
   ).length;
 
   function advice(): string {
@@ -61,8 +59,8 @@ export function EventSummaryCard({ agenda, now }: Props): ReactNode {
   const cancelled = event.status === 'cancelled';
   const roomsOpen =
     !cancelled &&
-    now >= Date.parse(event.startsAt) - CODE_MARGIN_MS &&
-    now <= Date.parse(event.endsAt) + CODE_MARGIN_MS;
+    now >= Date.parse(event.startsAt) - ROOM_CODE_MARGIN_MS &&
+    now <= Date.parse(event.endsAt) + ROOM_CODE_MARGIN_MS;
   return (
     <Card outlined>
       <Row>
@@ -71,29 +69,13 @@ export function EventSummaryCard({ agenda, now }: Props): ReactNode {
           <Text variant="secondary">{dotted(dateRange(event, event), zoneNote(event))}</Text>
         </Column>
         {cancelled && <Badge tone="alert" label="Cancelled" />}
+        {roomsOpen && (
+          <Button icon="scan-outline" label="Scan" spokenLabel="Scan room code" onPress={() => goTo(links.scan)} />
+        )}
       </Row>
       {event.certificateMinSessions > 0 && !cancelled && <CertificateProgress agenda={agenda} now={now} />}
-      <Row wrap>
-        {roomsOpen && (
-          <Button
-            grow
-            icon="scan-outline"
-            label="Scan room code"
-            onPress={() => goTo(links.scan)}
-            style={styles.action}
-          />
-        )}
-        <Button
-          grow
-          look="secondary"
-          icon="list-outline"
-          label="Whole agenda"
-          onPress={() => goTo(links.agenda(event.id))}
-          style={styles.action}
-        />
-      </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, action: { flexBasis: 150, marginTop: space.xs } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

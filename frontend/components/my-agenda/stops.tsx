@@ -15,7 +15,7 @@ import { counted, dotted } from '@/utils/format';
 import { clashesWith, type SeatSession } from '@/utils/own-agenda';
 
 const [FIRST_FITS, MORE_FITS] = [4, 12];
-const RAIL_WIDTH = 46;
+const RAIL_WIDTH = 52;
 /** Narrower than this, in letters of the normal size, the cards need the rail's room. */
 const LEAST_WIDTH = 350;
 

@@ -1,12 +1,15 @@
-import { readCode, SHORT_CODE_ALPHABET, SHORT_CODE_LENGTH } from '@event-companion/contract/shared/codes';
+import {
+  readCode,
+  ROOM_CODE_MARGIN_MS,
+  SHORT_CODE_ALPHABET,
+  SHORT_CODE_LENGTH,
+} from '@event-companion/contract/shared/codes';
 import { links } from '@event-companion/contract/shared/links';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { isActive } from '../registrations/public';
 import { registrations } from '../registrations/tables';
 import { type SessionRow, sessions } from '../sessions/tables';
-
-const GRACE_MS = 15 * 60_000;
 
 /** Derived from the session's id with the chapter's key, so it needs no table and a printed poster stays good. */
 function shortCodeOf({ services }: Context, sessionId: string): string {
@@ -26,8 +29,8 @@ export function roomCodeOf(
     // A link, so that a phone's own camera app opens it too.
     link: `${settings.publicUrl}${links.scan}?code=${signer.sign('room', { id, eventId, version: 0 })}`,
     shortCode: shortCodeOf(context, id),
-    opensAt: new Date(+startsAt - GRACE_MS),
-    closesAt: new Date(+endsAt + GRACE_MS),
+    opensAt: new Date(+startsAt - ROOM_CODE_MARGIN_MS),
+    closesAt: new Date(+endsAt + ROOM_CODE_MARGIN_MS),
   };
 }
 
