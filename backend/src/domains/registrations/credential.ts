@@ -48,11 +48,11 @@ export async function credentialPdf(request: Request<'GET /registrations/:id/cre
   if (!holder) throw cancelled();
   return posterPdf(`Credential ${holder.name}`, {
     heading: event.title,
-    subheading: `${timeSpan(event, zoneOf(event))} · ${event.venue}`,
+    subheading: `${timeSpan(event, zoneOf(event))} · ${event.timezone.replaceAll('_', ' ')}`,
     title: holder.name,
     subtitle: [TYPE_LABELS[holder.type], holder.company].filter(Boolean).join(' · '),
     qr: credentialToken(request, holder),
     shortCode: formatShortCode(holder.shortCode),
-    note: 'Show this page at the door. Once you are checked in, attendees who scan the code connect with you.',
+    note: `Show this page at the door: ${event.venue}. Once you are checked in, attendees who scan the code connect with you.`,
   });
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { hasPostgres, serverForFile } from '../../../../testing';
 import { registrations } from '../tables';
@@ -100,11 +100,20 @@ test.runIf(hasPostgres)(
   '200 people racing for 50 places give 50 registrations, and 50 for one place give one',
   async () => {
     const everyone = await Promise.all(Array.from({ length: 200 }, () => server.signIn()));
+    await server.database.db.execute(
+      sql`create function linger() returns trigger language plpgsql as 'begin perform pg_sleep(0.03); return new; end'`,
+    );
     for (const [racers, capacity] of [
       [200, 50],
       [50, 1],
     ] as const) {
       const event = await server.createEvent({ capacity });
+      // A slow insert keeps the event locked while others queue behind it, so the last place is always contested.
+      await server.database.db.execute(
+        sql.raw(
+          `create trigger linger_${capacity} before insert on registrations for each row when (new.event_id = '${event.id}') execute function linger()`,
+        ),
+      );
       const answers = await Promise.all(everyone.slice(0, racers).map((person) => register(person, event)));
       expect(answers.filter((answer) => answer.status === 201)).toHaveLength(capacity);
       expect(answers.filter((answer) => answer.body.code === 'EVENT_FULL')).toHaveLength(racers - capacity);
