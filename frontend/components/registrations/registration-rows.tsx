@@ -1,24 +1,15 @@
 import type { EventSummary, Registration } from '@event-companion/contract';
 import type { ReactNode } from 'react';
 import { MenuRow } from '@/components/ui/menu';
-import { useOpenFile } from '@/hooks/use-files';
+import { useAddToCalendar } from '@/hooks/use-event-sharing';
 import { useCancelRegistration, useReplaceCode } from '@/hooks/use-registering';
-import { routeUrl } from '@/services/api';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { takesRegistrations } from '@/utils/event-status';
 
 export function AddToCalendarRow({ event }: { event: EventSummary }): ReactNode {
-  const file = useOpenFile();
-  const url = routeUrl('GET /events/:id/event.ics', { params: { id: event.id } });
-  return (
-    <MenuRow
-      icon="calendar-outline"
-      title="Add to calendar"
-      busy={file.busy}
-      onPress={() => file.run({ url, name: 'event.ics' })}
-    />
-  );
+  const add = useAddToCalendar(event);
+  return <MenuRow icon="calendar-outline" title="Add to calendar" busy={add.busy} onPress={add.run} />;
 }
 
 export function ReplaceCodeRow({ registration: { id } }: { registration: Registration }): ReactNode {
