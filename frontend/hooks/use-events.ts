@@ -58,9 +58,11 @@ function remember(event: Event): void {
 }
 
 /** Creates an event, or changes the one with this id. */
-export function useSaveEvent(id: string | undefined): Action<Body<'POST /events'>, Event> {
-  const save = (body: Body<'POST /events'>): Promise<Event> =>
-    id ? api('PATCH /events/:id', { params: { id }, body }) : api('POST /events', { body });
+export function useSaveEvent(id: string | undefined): Action<Body<'PATCH /events/:id'>, Event> {
+  const save = (body: Body<'PATCH /events/:id'>): Promise<Event> =>
+    id
+      ? api('PATCH /events/:id', { params: { id }, body })
+      : api('POST /events', { body: body as Body<'POST /events'> });
   return useAction(save, { refresh: ['/events'], onSuccess: remember, errors: 'inline' });
 }
 

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/form/form-screen';
 import { PictureField } from '@/components/form/picture-field';
 import { SelectField } from '@/components/form/select-field';
 import { TextField } from '@/components/form/text-field';
+import { Banner } from '@/components/ui/banner';
 import { useSaveEvent, useTimezones } from '@/hooks/use-events';
 import { useForm } from '@/hooks/use-form';
 import { toast } from '@/stores/toast';
@@ -32,6 +33,13 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
   const { values } = form;
   const zones = [...new Set([values.timezone, ...(useTimezones().data ?? [])])];
 
+  function submit(): Promise<Event | undefined> {
+    if (!event) return save.run(values);
+    // In another zone, the times as typed are other instants.
+    const { startsAt, endsAt } = values;
+    return save.run(form.changes.timezone ? { ...form.changes, startsAt, endsAt } : form.changes);
+  }
+
   function saved({ id }: Event): void {
     toast(event ? 'Event saved' : 'Draft saved');
     if (event) goBack();
@@ -44,9 +52,16 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
       form={form}
       action={save}
       submitLabel={event ? 'Save' : 'Save draft'}
-      onSubmit={() => save.run(values)}
+      onSubmit={submit}
       onSaved={saved}
     >
+      {event && event.status !== 'draft' && event.status !== 'cancelled' && (
+        <Banner
+          tone="tag"
+          icon="notifications-outline"
+          title="Everyone who is registered is told of a new time or venue."
+        />
+      )}
       <TextField label="Title" {...form.field('title')} />
       <TextField label="Venue" {...form.field('venue')} />
       <DateTimeField

@@ -1,5 +1,8 @@
 import { dayLabel } from '@event-companion/contract/shared/local-time';
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -16,15 +19,18 @@ export function DateTimeField({ label, hint, error, value, onChange }: DateTimeF
   // The picker runs in UTC, where every wall-clock time exists, whatever the phone's own zone.
   const shown = value || `${new Date().toISOString().slice(0, 10)}T09:00`;
 
-  function open(next: 'date' | 'time'): void {
-    if (!value) onChange(shown);
-    setMode(mode === next ? undefined : next);
+  function picked(event: DateTimePickerEvent, date?: Date): void {
+    if (event.type === 'set' && date) onChange(date.toISOString().slice(0, 16));
   }
 
-  function picked(event: DateTimePickerEvent, date?: Date): void {
-    // Android's picker is a dialog that has now closed; iOS's stays in the page.
-    if (Platform.OS === 'android') setMode(undefined);
-    if (event.type === 'set' && date) onChange(date.toISOString().slice(0, 16));
+  const picker = { value: new Date(`${shown}:00Z`), timeZoneName: 'UTC', onChange: picked };
+
+  function open(next: 'date' | 'time'): void {
+    // As a component, Android's dialog would start over whenever the form is drawn again.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, mode: next, is24Hour: true });
+    // iOS's picker stays in the page, and reports nothing if what it starts on is kept.
+    if (!value) onChange(shown);
+    setMode(mode === next ? undefined : next);
   }
 
   const [day, time] = value ? [dayLabel(value.slice(0, 10), 'long'), value.slice(11)] : ['Choose a date', 'Time'];
@@ -49,13 +55,10 @@ export function DateTimeField({ label, hint, error, value, onChange }: DateTimeF
       </Row>
       {mode && (
         <DateTimePicker
+          {...picker}
           mode={mode}
-          value={new Date(`${shown}:00Z`)}
-          timeZoneName="UTC"
-          is24Hour
-          display={Platform.OS === 'ios' ? (mode === 'date' ? 'inline' : 'spinner') : 'default'}
+          display={mode === 'date' ? 'inline' : 'spinner'}
           accentColor={colors.teal}
-          onChange={picked}
         />
       )}
     </FieldFrame>
