@@ -19,8 +19,14 @@ import { useWide } from '@/hooks/use-wide';
 import { colors, radius, space } from '@/styles/tokens';
 import { isUsable, statusNow } from '@/utils/event-status';
 
+const CARD_WIDTH = 420;
+
 /** A longer name is set smaller, so that it does not push the code out of view. */
-const LONG_NAME = 20;
+function nameVariant(name: string, screenWidth: number): 'display' | 'title' | 'heading' {
+  const roomPerLetter = (Math.min(screenWidth, CARD_WIDTH) - 4 * space.lg) / name.length;
+  if (roomPerLetter >= 16) return 'display';
+  return roomPerLetter >= 7.5 ? 'title' : 'heading';
+}
 
 interface Props {
   registration: Registration;
@@ -31,7 +37,7 @@ function Standing({ registration: { event, type, checkedInAt }, now }: Props): R
   const day = checkedInAt && localDay(checkedInAt, event);
   const earlierDay = day && day !== localDay(now, event) ? `, ${dayLabel(day)}` : '';
   return (
-    <Row wrap role="status" style={styles.standing}>
+    <Row wrap role="status" aria-live="polite" style={styles.standing}>
       <Badge label={TYPE_LABELS[type]} />
       {checkedInAt ? (
         <Badge
@@ -94,6 +100,7 @@ function Cancelled({ registration: { event } }: Pick<Props, 'registration'>): Re
 export function CredentialCard({ registration, now, children }: Props & { children: ReactNode }): ReactNode {
   const me = useMe();
   const wide = useWide();
+  const { width } = useWindowDimensions();
   const usable = isUsable(registration);
   const job = jobLine(me);
   return (
@@ -102,7 +109,7 @@ export function CredentialCard({ registration, now, children }: Props & { childr
       <Card outlined style={styles.card}>
         <Column gap="xs" style={styles.holder}>
           {children}
-          <Heading variant={me.name.length > LONG_NAME ? 'title' : 'display'} centered numberOfLines={3}>
+          <Heading variant={nameVariant(me.name, width)} centered numberOfLines={3}>
             {me.name}
           </Heading>
           {job ? (
@@ -123,7 +130,7 @@ const styles = StyleSheet.create({
   phoneBands: { top: -14, left: -space.lg, right: -space.lg, height: 100 },
   wideBands: { top: 0, left: 0, right: 0, height: 140, borderRadius: radius.panel },
   wideGround: { paddingTop: space.xl },
-  card: { width: '100%', maxWidth: 420, alignSelf: 'center', padding: 0, gap: 0 },
+  card: { width: '100%', maxWidth: CARD_WIDTH, alignSelf: 'center', padding: 0, gap: 0 },
   holder: { paddingTop: space.lg, paddingHorizontal: space.md },
   standing: { justifyContent: 'center', marginTop: space.xs },
   code: { paddingHorizontal: space.md, paddingBottom: 14 },

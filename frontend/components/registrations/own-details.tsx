@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ContactFields, type ContactValues } from '@/components/accounts/profile-fields';
 import { jobLine } from '@/components/accounts/profile-header';
 import { Avatar } from '@/components/ui/avatar';
@@ -9,6 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Heading, Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-account';
 import type { Form } from '@/hooks/use-form';
+import { layout, space } from '@/styles/tokens';
 
 /** The profile data that a registration confirms. It opens into fields in place. */
 export function OwnDetails({ form }: { form: Form<ContactValues> }): ReactNode {
@@ -16,8 +18,19 @@ export function OwnDetails({ form }: { form: Form<ContactValues> }): ReactNode {
   const [editing, setEditing] = useState(false);
   const job = jobLine(me);
   return (
-    <Column gap="sm">
-      <Heading variant="label">Your details</Heading>
+    <Column gap="none">
+      <Row style={styles.head}>
+        <Heading variant="label">Your details</Heading>
+        {!editing && (
+          <Button
+            look="quiet"
+            icon="create-outline"
+            label="Edit"
+            spokenLabel="Edit your details"
+            onPress={() => setEditing(true)}
+          />
+        )}
+      </Row>
       <Card>
         {editing ? (
           <Column>
@@ -32,7 +45,6 @@ export function OwnDetails({ form }: { form: Form<ContactValues> }): ReactNode {
                 <Text variant="strong">{me.name}</Text>
                 <Text variant="secondary">{job || 'No job title or company'}</Text>
               </Column>
-              <Button look="soft" label="Edit" spokenLabel="Edit your details" onPress={() => setEditing(true)} />
             </Row>
             <Fact icon="mail-outline">{me.email}</Fact>
             {me.phone ? <Fact icon="call-outline">{me.phone}</Fact> : null}
@@ -42,3 +54,7 @@ export function OwnDetails({ form }: { form: Form<ContactValues> }): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { minHeight: layout.touch, marginTop: -space.sm, justifyContent: 'space-between' },
+});
