@@ -1,11 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { create } from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { SERVER_URL } from '@/constants/server';
 import * as client from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { openFile } from '@/services/files';
@@ -14,6 +12,7 @@ import { forgetAccount, signIn } from '@/stores/account';
 import { sendQueuedResponses, submitResponse, usePollQueue } from '@/stores/poll-queue';
 import { createEvent, hoursFromNow, openApp, organizer, person } from './support/app';
 import { disk, nativeFileSystem } from './support/device-files';
+import { PIXEL, upload } from './support/uploads';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -23,22 +22,9 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openBrowserAsync: jest.fn() }));
 
-const PIXEL = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
-  'base64',
-);
-
 const realApi = client.api;
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const sharedFiles = () => jest.mocked(shareAsync).mock.calls.map(([uri]) => [uri, disk.get(uri)?.toString()]);
-
-/** A phone's networking reads an upload's part from disk. Node's does not, so this does. */
-async function upload({ file, query }: client.CallInput<'POST /media'>) {
-  const head = `--part\r\nContent-Disposition: form-data; name="file"; filename="${file!.name}"\r\n\r\n`;
-  const body = Buffer.concat([Buffer.from(head), disk.get(file!.uri)!, Buffer.from('\r\n--part--\r\n')]);
-  const headers = { ...client.authHeaders(), 'Content-Type': 'multipart/form-data; boundary=part' };
-  return (await create().post(`${SERVER_URL}/api/v1/media`, body, { params: query, headers })).data;
-}
 
 const api = jest.spyOn(client, 'api');
 beforeEach(() => {
