@@ -1,4 +1,5 @@
 import type { Event } from '@event-companion/contract';
+import { links } from '@event-companion/contract/shared/links';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SearchField } from '@/components/form/search-field';
@@ -66,10 +67,10 @@ export function AgendaScreen({ event }: { event: Event }): ReactNode {
           look="secondary"
           icon="calendar-outline"
           label="Add to my calendar"
-          onPress={() => goTo('/profile/calendar')}
+          onPress={() => goTo(links.calendar)}
         />
       ) : (
-        <IconButton icon="calendar-outline" label="Add to my calendar" onPress={() => goTo('/profile/calendar')} />
+        <IconButton icon="calendar-outline" label="Add to my calendar" onPress={() => goTo(links.calendar)} />
       )}
     </>
   ) : (

@@ -1,4 +1,5 @@
 import type { Event } from '@event-companion/contract';
+import { ROOM_CODE_MARGIN_MS } from '@event-companion/contract/shared/codes';
 import { links } from '@event-companion/contract/shared/links';
 import { clockRange, dayAndTime } from '@event-companion/contract/shared/local-time';
 import type { ReactNode } from 'react';
@@ -10,9 +11,6 @@ import type { AgendaSession } from '@/hooks/use-sessions';
 import { counted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import type { SeatStatus } from '@/utils/seat-status';
-
-/** How long before and after a session its room code works. */
-const CODE_MARGIN_MS = 15 * 60_000;
 
 interface Props {
   session: AgendaSession;
@@ -77,8 +75,8 @@ export function AttendanceNotice({ session, event, status: { entry }, now }: Pro
     );
   }
 
-  if (!registration || entry?.speaking || now > Date.parse(session.endsAt) + CODE_MARGIN_MS) return null;
-  if (now < Date.parse(session.startsAt) - CODE_MARGIN_MS)
+  if (!registration || entry?.speaking || now > Date.parse(session.endsAt) + ROOM_CODE_MARGIN_MS) return null;
+  if (now < Date.parse(session.startsAt) - ROOM_CODE_MARGIN_MS)
     return entry?.booking ? (
       <Banner
         tone="tag"
