@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { crc32, deflateSync } from 'node:zlib';
 import type { Event } from '@event-companion/contract';
-import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
+import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
 import { zipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
 import { type ServerProcess, TOMORROW, workspaceForFile } from '../../../testing/command';
@@ -58,6 +58,11 @@ test(`what is past a limit is refused clearly by a server with a ${HEAP_MB} MB h
   const upload = (content: Buffer) => organizer.call('POST /media', { file: { name: 'photo.png', content } });
   const importFile = (name: string, content: Uint8Array | string) =>
     organizer.call('POST /events/:id/sessions/import', { params: { id: event.id }, file: { name, content } });
+  const importPeople = (content: string) =>
+    organizer.call('POST /events/:id/registrations/import', {
+      params: { id: event.id },
+      file: { name: 'a.csv', content },
+    });
   const rows = `Title,Room\n${'Keynote,Hall\n'.repeat(MAX_IMPORT_ROWS + 1)}`;
   const [picture, workbook] = [hugePicture(), zipSync({ 'xl/workbook.xml': new Uint8Array(60 * MB) }, { level: 1 })];
   const refusals = {
@@ -66,6 +71,7 @@ test(`what is past a limit is refused clearly by a server with a ${HEAP_MB} MB h
     'more than 110 megapixels': () => upload(picture),
     'larger than 10 MB': () => importFile('programme.csv', 'x'.repeat(11 * MB)),
     '20,000 rows': () => importFile('programme.csv', rows),
+    'has more than 20,000 rows': () => importPeople(`Name,E-mail\n${'A,b\n'.repeat(2 * MB)}`),
     'unpacks to more than 50 MB': () => importFile('programme.xlsx', workbook),
   };
   const report: string[] = [];
@@ -76,6 +82,12 @@ test(`what is past a limit is refused clearly by a server with a ${HEAP_MB} MB h
     expect(body.message).toContain(message);
     expect([413, 422]).toContain(status);
   }
+  const wide = await importPeople(`Name,E-mail${',Note'.repeat(5000)}\nAna,ana@example.org\n`);
+  expect(wide.body.layout?.columns).toHaveLength(MAX_IMPORT_COLUMNS);
+
+  const socket = await organizer.connect();
+  await expect(socket.emitWithAck('follow', 'x'.repeat(15 * 1024))).resolves.toBe(false);
+  await expect(socket.emitWithAck('follow', 'x'.repeat(17 * 1024))).rejects.toThrow('disconnected');
 
   const part = '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.png"\r\n\r\n';
   expect([0, 413]).toContain(await sendEndless('/events', 'application/json', '{"title":"'));
