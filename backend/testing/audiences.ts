@@ -140,6 +140,7 @@ const AUDIENCES: [roles: readonly Role[], routes: Route[]][] = [
       'DELETE /bookings/:id/attendance',
       'GET /sessions/:id/roster',
       'GET /sessions/:id/room-code.pdf',
+      'GET /events/:id/room-codes.pdf',
     ],
   ],
   [
