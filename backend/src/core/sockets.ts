@@ -1,5 +1,6 @@
 import { performance } from 'node:perf_hooks';
 import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises';
+import type { Signals } from '@event-companion/contract';
 import type { Server } from 'socket.io';
 import { inBatches } from './columns';
 import type { Audience } from './context';
@@ -17,6 +18,7 @@ export const tokenRoom = (tokenHash: string): string => `token:${tokenHash}`;
 /** Joins this process's sockets to those of other processes. Resolves to the function that parts them. */
 export type ShareSignals = (io: Server, report: (error: unknown) => void) => Promise<() => Promise<void>>;
 
+type Stale = Signals['stale'];
 type Sent = [audience: Audience, name: string, payload: unknown];
 
 async function lull(): Promise<void> {
@@ -34,6 +36,8 @@ export class Sockets {
   readonly #pending = new Map<string, NodeJS.Timeout>();
   /** Signals that other processes have yet to be given. Undefined where there can be no other process. */
   readonly #unshared: Sent[] | undefined;
+  /** Sockets in line for a `stale`, with its paths. */
+  readonly #untold = new Map<string, string[]>();
   #closed = false;
 
   constructor(io: Server, report: (error: unknown) => void, { shared }: { shared: boolean }) {
@@ -59,15 +63,30 @@ export class Sockets {
     const { rooms } = this.io.sockets.adapter;
     const roomNames = typeof audience === 'string' ? [audience] : [...new Set(audience)].map(userRoom);
     const socketIds = roomNames.flatMap((room) => [...(rooms.get(room) ?? [])]);
-    const [size, pause] = name === 'stale' ? [STALE.slice, lull] : [SLICE, nextTurn];
-    for (const [index, slice] of inBatches(socketIds, size).entries()) {
-      if (index > 0) await pause();
+    if (name === 'stale' && socketIds.length > STALE.slice) return this.#tellInTurn(socketIds, payload as Stale);
+    for (const [index, slice] of inBatches(socketIds, SLICE).entries()) {
+      if (index > 0) await nextTurn();
       if (this.#closed) return;
       this.io.local.to(slice).emit(name, payload);
     }
   }
 
-  coalesce(key: string, send: () => unknown, periodMs = COALESCE_MS): void {
+  /** A socket that is still in line gets the new paths with the earlier ones, and so reads each only once. */
+  async #tellInTurn(socketIds: string[], { paths }: Stale): Promise<void> {
+    const isMoving = this.#untold.size > 0;
+    for (const id of socketIds) this.#untold.set(id, [...new Set([...(this.#untold.get(id) ?? []), ...paths])]);
+    if (isMoving) return;
+    let told = 0;
+    for (const [id] of this.#untold) {
+      if (++told % STALE.slice === 0) await lull();
+      if (this.#closed) return;
+      this.io.local.to(id).emit('stale', { paths: this.#untold.get(id) });
+      this.#untold.delete(id);
+    }
+  }
+
+  /** A period's signal goes to everybody, so the period is at least a millisecond for each connected socket. */
+  coalesce(key: string, send: () => unknown, periodMs = Math.max(COALESCE_MS, this.io.engine.clientsCount)): void {
     if (this.#pending.has(key)) return;
     const run = async (): Promise<unknown> => {
       this.#pending.delete(key);
