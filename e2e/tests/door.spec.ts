@@ -148,7 +148,11 @@ test('when the network fails the saved list answers, survives a restart and is c
   await box(door).fill('soren');
   await button(door, 'Check in Søren Holm').click();
   await expect(verdict(door)).toContainText('On the listSøren Holm');
-  await door.reload();
+  await door.goto('/profile');
+  await button(door, /^Sign out/).click();
+  await expect(door.getByRole('dialog')).toContainText('5 people seen at the door while offline');
+  await button(door, 'Stay signed in').click();
+  await door.goto(doorOf(event));
   await expect(shown(door, 'Seen while offline: 5')).toBeVisible();
 
   await door.context().setOffline(false);

@@ -116,6 +116,13 @@ test('responses made offline survive a restart, go once on reconnect, and a late
   await page.reload();
   await expect(shown(page, 'Not sent yet')).toHaveCount(2);
 
+  await page.goto('/profile');
+  await button(page, /^Sign out/).click();
+  await expect(page.getByRole('dialog')).toContainText('2 poll responses or ratings');
+  await button(page, 'Stay signed in').click();
+  await page.goto(`/events/${event.id}/polls`);
+  await expect(shown(page, 'Not sent yet')).toHaveCount(2);
+
   const posted: string[] = [];
   page.on('response', (response) => void (response.url().endsWith('/responses') && posted.push(response.url())));
   server.setTime('2027-02-01T13:00:00+01:00');

@@ -93,6 +93,13 @@ export function readSaved<T>(key: string): Promise<T | undefined> {
   }).catch(() => undefined);
 }
 
+export function savedKeys(): Promise<string[]> {
+  return inTurn(readHeads).then(
+    (heads) => heads.map(({ key }) => key),
+    () => [],
+  );
+}
+
 export function removeSaved(key: string): Promise<void> {
   return inTurn(async () => {
     const heads = await readHeads(key);

@@ -34,6 +34,10 @@ export function changeDraft(connectionId: string, change: (draft: ChatDraft) => 
   });
 }
 
+export function countUnsentMessages(): number {
+  return Object.values(useDrafts.getState()).flatMap(({ unsent }) => unsent).length;
+}
+
 export function dropUnsent(connectionId: string, { clientId }: Unsent): void {
   changeDraft(connectionId, ({ unsent }) => ({ unsent: unsent.filter((one) => one.clientId !== clientId) }));
 }

@@ -2,7 +2,7 @@ import type { DoorList } from '@event-companion/contract';
 import { create } from 'zustand';
 import { api } from '@/services/api';
 import { ApiError } from '@/services/api-error';
-import { readSaved, removeSaved, writeSaved } from '@/services/saved-data';
+import { readSaved, removeSaved, savedKeys, writeSaved } from '@/services/saved-data';
 import { prepareSearch, type Sighting, withChanges, withCheckIn } from '@/utils/door-list';
 import { onSignOut } from './account';
 import { toastProblem } from './toast';
@@ -83,6 +83,16 @@ export async function changeSeen(eventId: string, update: (seen: Sighting[]) => 
   const seen = update(doorOf(eventId).seen);
   if (change(eventId, { seen }) && !(await writeSaved(seenKey(eventId), seen, 'keep')))
     toastProblem('This device is out of storage. Keep the app open until the people seen offline are checked in.');
+}
+
+/** People let in offline and not yet checked in, at every door, also those not opened since the app started. */
+export async function countUnreviewedSightings(): Promise<number> {
+  const prefix = seenKey('');
+  const saved = (await savedKeys()).filter((key) => key.startsWith(prefix));
+  await Promise.all(saved.map((key) => restoreDoor(key.slice(prefix.length))));
+  return Object.values(useDoors.getState())
+    .flatMap((door) => door?.seen ?? [])
+    .filter(({ refused }) => !refused).length;
 }
 
 export function forgetSighting(eventId: string, scanId: string): Promise<void> {

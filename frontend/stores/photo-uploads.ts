@@ -70,4 +70,8 @@ export function discardUploads(failed: PhotoUpload[]): void {
   change((uploads) => uploads.filter((upload) => !failed.some(({ id }) => id === upload.id)));
 }
 
+export function countUnsentPhotos(): number {
+  return usePhotoUploads.getState().uploads.filter(({ state }) => state !== 'added').length;
+}
+
 onSignOut(() => change(() => []));

@@ -126,6 +126,11 @@ export function sendQueuedResponses(): Promise<void> {
   }).catch(() => undefined);
 }
 
+export async function countUnsentResponses(): Promise<number> {
+  await restorePollQueue();
+  return usePollQueue.getState().queue.filter(({ refusal }) => !refusal).length;
+}
+
 export function dismissRefusal(id: string): Promise<unknown> {
   return inTurn(() => setQueued(id));
 }

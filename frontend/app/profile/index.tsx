@@ -1,19 +1,11 @@
 import { links } from '@event-companion/contract/shared/links';
 import type { ReactNode } from 'react';
 import { jobLine, ProfileHeader } from '@/components/accounts/profile-header';
+import { SignOutRow } from '@/components/accounts/sign-out-row';
 import { Screen } from '@/components/shell/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { useMe } from '@/hooks/use-account';
-import { signOut } from '@/stores/account';
-import { confirm } from '@/stores/confirm';
 import { goTo } from '@/utils/navigate';
-
-async function askToSignOut(): Promise<void> {
-  const message = 'Your credentials and everything else saved on this device are removed until you sign in again.';
-  if (!(await confirm({ title: 'Sign out?', message, yes: 'Sign out', no: 'Stay signed in' }))) return;
-  goTo(links.events);
-  await signOut();
-}
 
 export default function ProfileRoute(): ReactNode {
   const me = useMe();
@@ -30,7 +22,7 @@ export default function ProfileRoute(): ReactNode {
         <MenuRow icon="ban-outline" title="Blocked people" onPress={() => goTo('/profile/blocked')} />
       </MenuGroup>
       <MenuGroup title="Account">
-        <MenuRow icon="log-out-outline" title="Sign out" subtitle={me.email} onPress={askToSignOut} />
+        <SignOutRow />
         <MenuRow destructive icon="trash-outline" title="Delete account" onPress={() => goTo('/profile/delete')} />
       </MenuGroup>
     </Screen>
