@@ -63,6 +63,9 @@ test('an attendee asks a speaker, who edits their bio and answers', async ({ ser
   await button(asker, 'Ana Díaz').click();
   await button(asker, 'Ask a question').click();
   await asker.getByLabel('Your question').fill('x'.repeat(301));
+  await button(asker, 'Close').click();
+  await button(asker, 'Ask a question').click();
+  await expect(asker.getByRole('dialog').getByLabel('Your question')).toBeInViewport({ ratio: 1 });
   await button(asker, 'Send question').click();
   await expect(shown(asker, 'Use at most 300 characters.')).toBeVisible();
   await asker.getByLabel('Your question').fill('Is <b>risk</b> optional?');

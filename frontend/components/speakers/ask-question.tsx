@@ -2,8 +2,7 @@ import { links } from '@event-companion/contract/shared/links';
 import { type ReactNode, useState } from 'react';
 import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/sheet';
 import { useAskQuestion } from '@/hooks/use-speakers';
 import { toast } from '@/stores/toast';
 import { goTo } from '@/utils/navigate';
@@ -19,12 +18,11 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Closing the sheet keeps what was typed. */
 export function AskQuestion({ eventId, sessionId, returnTo, children }: Props): ReactNode {
   const ask = useAskQuestion(sessionId);
   const [open, setOpen] = useState(false);
   const [text, setText] = useState('');
-  if (!open)
-    return <Button look="soft" icon="help-circle-outline" label="Ask a question" onPress={() => setOpen(true)} />;
 
   async function send(): Promise<void> {
     if (!(await ask.run({ params: { id: sessionId }, body: { text } }))) return;
@@ -33,32 +31,34 @@ export function AskQuestion({ eventId, sessionId, returnTo, children }: Props): 
     toast('Question sent');
   }
 
+  function register(): void {
+    ask.reset();
+    setOpen(false);
+    goTo(links.register(eventId, returnTo));
+  }
+
   return (
-    <Card>
-      {children}
-      <TextField
-        label="Your question"
-        kind="paragraph"
-        autoFocus
-        hint={`${text.length} of ${MAX_LENGTH} characters. Everyone sees it, with your name.`}
-        error={ask.error?.message}
-        value={text}
-        onChange={setText}
-      />
-      {ask.error?.code === 'NOT_REGISTERED' && (
-        <Button
-          look="secondary"
-          label="Register"
-          onPress={() => {
-            ask.reset();
-            goTo(links.register(eventId, returnTo));
-          }}
-        />
+    <>
+      <Button look="soft" icon="help-circle-outline" label="Ask a question" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title="Ask a question" onClose={() => setOpen(false)}>
+          {children}
+          <TextField
+            label="Your question"
+            kind="paragraph"
+            autoFocus
+            hint={`${text.length} of ${MAX_LENGTH} characters. Everyone sees it, with your name.`}
+            error={ask.error?.message}
+            value={text}
+            onChange={setText}
+          />
+          {ask.error?.code === 'NOT_REGISTERED' ? (
+            <Button large label="Register" onPress={register} />
+          ) : (
+            <Button large label="Send question" busy={ask.busy} onPress={send} />
+          )}
+        </Sheet>
       )}
-      <Row wrap>
-        <Button grow look="quiet" label="Not now" onPress={() => setOpen(false)} />
-        <Button grow label="Send question" busy={ask.busy} onPress={send} />
-      </Row>
-    </Card>
+    </>
   );
 }

@@ -9,8 +9,8 @@ import { QuestionList } from './question-list';
 export function SessionQuestions({ eventId, sessionId }: { eventId: string; sessionId: string }): ReactNode {
   const questions = useQuestions(eventId, 'sessions', sessionId);
   return (
-    <Column>
-      <Heading>Questions</Heading>
+    <Column gap="sm">
+      <Heading variant="label">Questions</Heading>
       <AskQuestion eventId={eventId} sessionId={sessionId} returnTo={links.session(sessionId)} />
       <QuestionList query={questions} />
     </Column>

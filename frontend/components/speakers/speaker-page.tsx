@@ -11,6 +11,7 @@ import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { Heading, Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-account';
 import { useEvent } from '@/hooks/use-events';
+import { useNow } from '@/hooks/use-now';
 import { useQuestions } from '@/hooks/use-speakers';
 import { openLink } from '@/services/open-link';
 import { toastProblem } from '@/stores/toast';
@@ -24,10 +25,12 @@ function SpeakerQuestions({ speaker }: { speaker: Speaker }): ReactNode {
   const questions = useQuestions(speaker.eventId, 'speakers', speaker.id);
   const open = speaker.sessions.filter(({ cancelled, isBreak }) => !cancelled && !isBreak);
   const [chosen, setChosen] = useState('');
-  const session = open.find(({ id }) => id === chosen) ?? open[0];
+  const now = useNow();
+  const session =
+    open.find(({ id }) => id === chosen) ?? open.find(({ endsAt }) => now < Date.parse(endsAt)) ?? open.at(-1);
   return (
-    <Column>
-      <Heading>Questions</Heading>
+    <Column gap="sm">
+      <Heading variant="label">Questions</Heading>
       {session && !isMine && (
         <AskQuestion eventId={speaker.eventId} sessionId={session.id} returnTo={links.speaker(speaker.id)}>
           <SelectField
