@@ -82,7 +82,7 @@ export function AttendanceNotice({ session, event, status: { entry }, now }: Pro
         tone="tag"
         icon="qr-code-outline"
         title="Scan the room's code when you arrive"
-        message="It records your attendance, from 15 minutes before the start."
+        message={`It records your attendance, from ${ROOM_CODE_MARGIN_MS / 60_000} minutes before the start.`}
       />
     ) : null;
   const advice =

@@ -25,8 +25,9 @@ import { useSpeaker } from '@/hooks/use-speakers';
 import { colors } from '@/styles/tokens';
 import { dotted, zoneNote } from '@/utils/format';
 import { goTo, returnTo } from '@/utils/navigate';
+import { takesBookings } from '@/utils/own-agenda';
 import { indexProgramme } from '@/utils/programme-index';
-import { seatStatus } from '@/utils/seat-status';
+import { seatsBadge, type SeatStatus, seatStatus } from '@/utils/seat-status';
 import { SeatBadges, SeatButton } from './seat-control';
 import { AttendanceNotice, ChangeNotices } from './session-notices';
 
@@ -58,6 +59,12 @@ function duration({ startsAt, endsAt }: SessionDetail): string {
     : `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 
+/** Seats are a badge for someone who could take one. For everyone else they are said here. */
+function seatsLine(session: SessionDetail, { entry }: SeatStatus): string | undefined {
+  if (session.seats === null) return 'No limit on seats';
+  return entry && seatsBadge(session)?.label;
+}
+
 function SessionScreen({ session, event }: { session: SessionDetail; event: Event }): ReactNode {
   const { id, eventId, speakers } = session;
   const now = useNow();
@@ -67,6 +74,7 @@ function SessionScreen({ session, event }: { session: SessionDetail; event: Even
   const accent = programme && indexProgramme(programme, event).tracks.find(({ name }) => name === session.track)?.color;
   const takesPlace = !session.isBreak && !session.cancelled && event.status !== 'cancelled';
   const note = zoneNote(event);
+  const seats = takesBookings(session, now) && seatsLine(session, status);
   const notice = { session, event, status, now };
 
   return (
@@ -100,6 +108,7 @@ function SessionScreen({ session, event }: { session: SessionDetail; event: Even
             <FactTile label="Room" value={session.room} accent={accent} />
           </View>
         </Row>
+        {takesPlace && seats && <Fact icon="people-outline">{seats}</Fact>}
         {note && <Fact icon="globe-outline">{note}</Fact>}
       </Column>
       {takesPlace && <AttendanceNotice {...notice} />}
@@ -108,7 +117,7 @@ function SessionScreen({ session, event }: { session: SessionDetail; event: Even
       {session.description ? <Text selectable>{session.description}</Text> : null}
       {speakers.length > 0 && (
         <Column gap="sm">
-          <Heading>{speakers.length > 1 ? 'Speakers' : 'Speaker'}</Heading>
+          <Heading variant="label">{speakers.length > 1 ? 'Speakers' : 'Speaker'}</Heading>
           {speakers.map((speaker) => (
             <SpeakerCard key={speaker.id} {...speaker} />
           ))}

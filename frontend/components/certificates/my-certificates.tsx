@@ -15,7 +15,7 @@ function CertificateRow({ certificate }: { certificate: Certificate }): ReactNod
       <MenuRow
         icon="school-outline"
         title={event.title}
-        subtitle={`${dateRange(event, event)} · ${serial}`}
+        subtitle={`${dateRange(event, event)}\n${serial}`}
         busy={open.busy}
         onPress={() => open.run(certificate)}
       />

@@ -2,7 +2,7 @@ import type { Event } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { dateRange } from '@event-companion/contract/shared/local-time';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -21,6 +21,7 @@ export function EventCard({ event, now }: { event: Event; now: number }): ReactN
   const registration = useMyRegistration(event.id);
   const position = useWaitingPosition(event.id, event.capacityLeft === 0);
   useLivePlaces(isFillingUp(event, now) ? event.id : undefined);
+  const { fontScale } = useWindowDimensions();
   const dates = dateRange(event, event);
   return (
     <Card outlined style={styles.card}>
@@ -31,8 +32,8 @@ export function EventCard({ event, now }: { event: Event; now: number }): ReactN
       >
         <EventCover event={event} style={styles.cover} />
         <Column gap="xs" style={styles.facts}>
-          <Row>
-            <Text variant="heading" style={styles.title}>
+          <Row wrap gap="xs">
+            <Text variant="heading" style={[styles.title, { flexBasis: 170 * fontScale }]}>
               {event.title}
             </Text>
             <EventBadge event={event} now={now} />
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
   card: { padding: 0, paddingBottom: 12, gap: 4, overflow: 'hidden' },
   cover: { height: 140 },
   facts: { paddingHorizontal: 14, paddingTop: 12 },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   footer: { paddingHorizontal: 14 },
   action: { marginLeft: 'auto' },
 });

@@ -41,7 +41,7 @@ export function EventDetail({ event }: { event: Event }): ReactNode {
     <Screen title="Event" actions={actions} footer={<RegistrationFooter event={event} />}>
       <EventCover event={event} style={wide ? styles.wideCover : styles.cover} />
       <Column gap="sm">
-        <Row>
+        <Row wrap>
           <Heading variant="title" style={styles.title}>
             {event.title}
           </Heading>
@@ -54,7 +54,9 @@ export function EventDetail({ event }: { event: Event }): ReactNode {
       <SponsorSlot eventId={event.id} place="event" />
       <MenuGroup>
         {takesRegistrations(event, now) && <AddToCalendarRow event={event} />}
-        <MenuRow icon="ribbon-outline" title="Become a sponsor" onPress={() => goTo(links.becomeSponsor(event.id))} />
+        {event.status !== 'cancelled' && (
+          <MenuRow icon="ribbon-outline" title="Become a sponsor" onPress={() => goTo(links.becomeSponsor(event.id))} />
+        )}
         {registration && canCancel(registration, now) && <CancelRow registration={registration} />}
       </MenuGroup>
     </Screen>
@@ -64,5 +66,5 @@ export function EventDetail({ event }: { event: Event }): ReactNode {
 const styles = StyleSheet.create({
   cover: { height: 150, marginTop: -14, marginHorizontal: -space.lg },
   wideCover: { height: 220, borderRadius: radius.card },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { TableFormat } from '@event-companion/contract/shared/tables';
 import { type ReactNode, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
@@ -14,6 +15,7 @@ interface Props {
   urls: Record<TableFormat, string>;
   label?: string;
   grow?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 const FORMATS = [
@@ -21,7 +23,7 @@ const FORMATS = [
   { format: 'csv', icon: 'document-text-outline', title: 'CSV', subtitle: 'For other programs (.csv)' },
 ] as const;
 
-export function ExportButton({ name, urls, label = 'Export', grow }: Props): ReactNode {
+export function ExportButton({ name, urls, label = 'Export', grow, style }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const [chosen, setChosen] = useState<TableFormat>();
   const download = useAction(openFile, { errors: 'inline', onSuccess: () => setOpen(false) });
@@ -33,7 +35,14 @@ export function ExportButton({ name, urls, label = 'Export', grow }: Props): Rea
 
   return (
     <>
-      <Button look="secondary" icon="download-outline" label={label} grow={grow} onPress={() => setOpen(true)} />
+      <Button
+        look="secondary"
+        icon="download-outline"
+        label={label}
+        grow={grow}
+        style={style}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <MenuGroup>

@@ -50,7 +50,7 @@ export function LeadScanner({ page: { id } }: { page: SponsorPage }): ReactNode 
       <VerdictBanner
         verdict={last?.verdict}
         busy={ask.busy}
-        prompt="Point the camera at a visitor's credential"
+        prompt="Scan or type a visitor's code"
         action={lead ? { label: 'Open', onPress: () => goTo(`${links.sponsorWorkspace(id)}/${lead.id}`) } : undefined}
       />
       <Text variant="secondary">

@@ -57,6 +57,7 @@ export function LeadWorkspace({ page: { id, name } }: { page: SponsorPage }): Re
               <Button icon="scan-outline" label="Scan" onPress={open('scan')} style={styles.action} />
               <Button look="secondary" label="Booth code" onPress={open('booth')} style={styles.action} />
               <ExportButton
+                style={styles.action}
                 name={`${name} leads`}
                 urls={{
                   csv: routeUrl('GET /sponsors/:id/leads.csv', target),

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.teal,
     backgroundColor: colors.recessed,
   },
-  label: { minWidth: 88 },
+  label: { minWidth: 88, paddingRight: space.sm },
   value: { maxWidth: '100%' },
 });

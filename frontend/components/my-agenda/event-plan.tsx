@@ -79,7 +79,7 @@ export function EventPlan({ agenda, query, now }: Props): ReactNode {
           )}
           {folded > 0 && (
             <Button
-              look="quiet"
+              look="soft"
               icon="chevron-up"
               label={`Show ${counted(folded, 'earlier session')}`}
               onPress={() => setShowEarlier(true)}

@@ -44,7 +44,7 @@ export function AttendeeDirectory({ eventId }: { eventId: string }): ReactNode {
           icon="people-outline"
           title={people.error.message}
           message="Networking is for the people who take part."
-          action={{ label: 'Register', onPress: () => goTo(links.register(eventId)) }}
+          action={{ label: 'Register', onPress: () => goTo(links.register(eventId, links.networking(eventId))) }}
         />
       </Screen>
     );

@@ -11,8 +11,8 @@ export function SessionPolls({ eventId, sessionId }: { eventId: string; sessionI
   const open = usePolls(eventId).data?.filter((poll) => poll.sessionId === sessionId && phaseOf(poll, now) === 'open');
   if (!open?.length) return null;
   return (
-    <Column>
-      <Heading>Open polls</Heading>
+    <Column gap="sm">
+      <Heading variant="label">Open polls</Heading>
       {open.map((poll) => (
         <PollCard key={poll.id} poll={{ ...poll, sessionTitle: null }} phase="open" />
       ))}

@@ -20,7 +20,7 @@ interface Props {
 export function CredentialSwitch({ all, shown, onChange }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const title = (
-    <Text variant="label" centered style={styles.title}>
+    <Text variant="label" centered numberOfLines={2} style={styles.title}>
       {shown.event.title}
     </Text>
   );

@@ -41,7 +41,7 @@ export function AnyCodeScanner({ linked }: { linked?: string }): ReactNode {
             <VerdictBanner
               verdict={verdict}
               busy={busy}
-              prompt="Point the camera at a QR code"
+              prompt="Scan or type a code"
               action={next && { label: next.label, onPress: () => goTo(next.path) }}
             />
           )

@@ -54,6 +54,7 @@ export function PhoneHeader({ kind, title, actions }: Props): ReactNode {
     <Ink value={colors.onTeal}>
       <Row gap="xs" style={[styles.bar, { paddingTop: top, minHeight: 60 + top }]}>
         {kind === 'tab' && <ProfileButton />}
+        {kind === 'tab' && actions ? <View style={styles.counterweight} /> : null}
         {kind === 'page' && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
         <Heading level={1} color={colors.onTeal} centered={kind !== 'page'} numberOfLines={1} style={styles.title}>
           {title}
@@ -82,7 +83,9 @@ export function WideHeader({ kind, title, actions }: Props): ReactNode {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.teal, paddingHorizontal: space.md },
   stripe: { height: 6, backgroundColor: colors.coral },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // Keeps a tab's title in the middle beside an action, until the title needs the room.
+  counterweight: { width: layout.touch, flexShrink: 1000 },
   wideBack: { marginLeft: -space.md },
   target: { width: layout.touch, height: layout.touch, alignItems: 'center', justifyContent: 'center' },
 });

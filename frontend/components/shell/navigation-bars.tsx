@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -11,14 +11,21 @@ import { goTo } from '@/utils/navigate';
 import { INBOX, PROFILE, type Section, useSections } from './sections';
 import { UnreadDot, withUnread } from './unread-dot';
 
+const MOST_LABEL_SCALE = 1.15;
+/** The window's width that each tab needs for its label. */
+const LABELLED_TAB = 72;
+
 function SectionTabs({
   sections,
   current,
   tabStyle,
+  crowded,
 }: {
   sections: Section[];
   current: Section;
   tabStyle: StyleProp<ViewStyle>;
+  /** Leaves only the current tab its label. */
+  crowded?: boolean;
 }): ReactNode {
   const unread: Record<string, number> = { Inbox: useUnreadCount(), Connections: useUnreadChats() };
   return sections.map((section) => {
@@ -38,9 +45,18 @@ function SectionTabs({
           <Icon name={section.icon} size={22} color={ink} />
           <UnreadDot count={count} />
         </View>
-        <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          {section.label}
-        </Text>
+        {(selected || !crowded) && (
+          <Text
+            variant="caption"
+            centered
+            color={ink}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_LABEL_SCALE}
+            style={styles.label}
+          >
+            {section.label}
+          </Text>
+        )}
       </Touchable>
     );
   });
@@ -50,14 +66,17 @@ function SectionTabs({
 export function TabCapsule(): ReactNode {
   const { tabs, current } = useSections();
   const { bottom } = useSafeAreaInsets();
-  const side = tabs.length > 4 ? space.sm : space.lg;
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / Math.min(fontScale, MOST_LABEL_SCALE) / tabs.length;
+  const crowded = room < LABELLED_TAB;
+  const side = crowded || room > LABELLED_TAB + space.lg ? space.lg : space.sm;
   return (
     <View
       role="tablist"
       aria-label="Sections"
       style={[styles.capsule, { left: side, right: side, bottom: Math.max(bottom, space.lg) }]}
     >
-      <SectionTabs sections={tabs} current={current} tabStyle={styles.capsuleTab} />
+      <SectionTabs sections={tabs} current={current} tabStyle={styles.capsuleTab} crowded={crowded} />
     </View>
   );
 }
@@ -80,6 +99,8 @@ export function Rail(): ReactNode {
 
 const styles = StyleSheet.create({
   tab: { alignItems: 'center', justifyContent: 'center' },
+  // So that a short label's pill is not a circle that cuts into it.
+  label: { minWidth: 48 },
   selected: { backgroundColor: colors.page },
   capsule: {
     position: 'absolute',

@@ -68,7 +68,7 @@ export function Screen({
     paddingHorizontal: wide ? space.xl : space.lg,
   };
   const paddingBottom = footer ? space.lg : bottomEdge + (underTabBar ? layout.tabBar + space.lg : 0);
-  const frame: ViewStyle = { ...centred, paddingTop: 14, paddingBottom };
+  const frame: ViewStyle = { ...centred, paddingTop: pinned ? space.sm : 14, paddingBottom };
 
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   content: { gap: space.lg },
-  pinned: { paddingTop: space.md },
+  pinned: { paddingTop: space.md, paddingBottom: 6 },
   offline: { justifyContent: 'center', padding: 6, backgroundColor: tones.warning.fill },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 });

@@ -18,6 +18,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Heading, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useEvent } from '@/hooks/use-events';
 import { useTopic } from '@/hooks/use-live';
 import { usePackages, useSponsors } from '@/hooks/use-sponsors';
 import { colors, radius, space } from '@/styles/tokens';
@@ -28,6 +29,8 @@ import { SponsorLogo } from './sponsor-logo';
 const ACROSS: Record<Tier, number> = { platinum: 1, gold: 2, silver: 3, partner: 4 };
 /** The width that `LOGO_BOXES` is drawn for. */
 const PHONE_COLUMN = 358;
+/** The least that a tile needs for the name under its logo. */
+const NAME_WIDTH = 80;
 const MOST_ZOOM = 1.6;
 
 interface TileProps {
@@ -70,12 +73,14 @@ function Tile({ sponsor, box, width }: TileProps): ReactNode {
 }
 
 function TierGroup({ tier, sponsors }: { tier: Tier; sponsors: Sponsor[] }): ReactNode {
-  const firstGuess = useWindowDimensions().width - 2 * space.lg;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const firstGuess = windowWidth - 2 * space.lg;
   const [measured, setMeasured] = useState<number>();
   const column = measured ?? Math.min(firstGuess, PHONE_COLUMN);
   const zoom = Math.min(MOST_ZOOM, column / PHONE_COLUMN);
   const box = { width: LOGO_BOXES[tier].width * zoom, height: LOGO_BOXES[tier].height * zoom };
-  const width = Math.floor((column + space.sm) / ACROSS[tier] - space.sm);
+  const across = Math.min(ACROSS[tier], Math.max(1, Math.floor(column / (NAME_WIDTH * fontScale))));
+  const width = Math.floor((column + space.sm) / across - space.sm);
   const Item = tier === 'platinum' ? Feature : Tile;
   return (
     <Column gap="sm" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}>
@@ -112,6 +117,7 @@ function Invitation({ eventId, packages = [] }: { eventId: string; packages?: Sp
 export function SponsorWall({ eventId }: { eventId: string }): ReactNode {
   const sponsors = useSponsors(eventId);
   const packages = usePackages(eventId).data;
+  const cancelled = useEvent(eventId).data?.status === 'cancelled';
   useTopic(`event:${eventId}`);
   const groups = TIERS.map((tier) => ({
     tier,
@@ -129,7 +135,7 @@ export function SponsorWall({ eventId }: { eventId: string }): ReactNode {
           title: 'No sponsors yet',
           message: 'The companies that support this event will appear here.',
         }}
-        footer={sponsors.data && <Invitation eventId={eventId} packages={packages} />}
+        footer={sponsors.data && !cancelled && <Invitation eventId={eventId} packages={packages} />}
       />
     </Screen>
   );

@@ -19,7 +19,9 @@ export function BarChart({ title, bars }: { title: string; bars: { label: string
   return (
     <Card>
       <Row style={styles.apart}>
-        <Heading variant="label">{title}</Heading>
+        <Heading variant="label" style={styles.shrink}>
+          {title}
+        </Heading>
         <Text variant="secondary">{peak > 0 ? `Peak ${formatCount(peak)}` : 'None yet'}</Text>
       </Row>
       {peak > 0 && (
@@ -44,7 +46,7 @@ export function BarChart({ title, bars }: { title: string; bars: { label: string
           </View>
           <Row aria-hidden style={bars.length > 3 ? styles.apart : styles.around}>
             {ticks.map((index) => (
-              <Text key={index} variant="secondary">
+              <Text key={index} variant="secondary" centered style={styles.shrink}>
                 {bars[index]?.label}
               </Text>
             ))}
@@ -56,6 +58,7 @@ export function BarChart({ title, bars }: { title: string; bars: { label: string
 }
 
 const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
   apart: { justifyContent: 'space-between' },
   around: { justifyContent: 'space-around' },
   bars: { flexDirection: 'row', alignItems: 'flex-end', height: HEIGHT },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '@/styles/tokens';
 import { formatCount } from '@/utils/format';
 import { Row } from './layout';
@@ -7,10 +7,19 @@ import { Text } from './text';
 
 /** A dashboard's row of numbers. */
 export function StatTiles({ stats }: { stats: { label: string; value: number }[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  // Four that do not fit in a line go two and two, not three and one.
+  const flexBasis = stats.length === 4 && width / fontScale < 360 ? '40%' : 76 * fontScale;
   return (
     <Row wrap style={styles.tiles}>
       {stats.map(({ label, value }) => (
-        <View key={label} role="group" accessible aria-label={`${label}: ${formatCount(value)}`} style={styles.tile}>
+        <View
+          key={label}
+          role="group"
+          accessible
+          aria-label={`${label}: ${formatCount(value)}`}
+          style={[styles.tile, { flexBasis }]}
+        >
           <Text variant="title">{formatCount(value)}</Text>
           <Text variant="caption" centered>
             {label}
@@ -49,7 +58,6 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: 76,
     alignItems: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typography } from '@/styles/typography';
 
 interface Props extends TextProps {
@@ -12,7 +12,13 @@ export function Text({ variant = 'body', color, centered, style, ...props }: Pro
   return (
     <NativeText
       {...props}
-      style={[typography[variant], color !== undefined && { color }, centered && { textAlign: 'center' }, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        color !== undefined && { color },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }
@@ -21,3 +27,6 @@ export function Text({ variant = 'body', color, centered, style, ...props }: Pro
 export function Heading({ variant = 'heading', level = 2, ...props }: Props & { level?: 1 | 2 | 3 }): ReactNode {
   return <Text role="heading" aria-level={level} variant={variant} {...props} />;
 }
+
+// A phone's defaults. A browser would never break a long word in a row, and would shrink text that a phone does not.
+const styles = StyleSheet.create({ text: { minWidth: 0, flexShrink: 0 } });

@@ -57,8 +57,11 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
-    maxWidth: '100%',
+    // It hides the header's title whole, not half of it.
+    width: '100%',
+    maxWidth: 420,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.sheet,
@@ -68,5 +71,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   problem: { backgroundColor: colors.danger, borderColor: colors.coral },
-  text: { flexShrink: 1, maxWidth: 480 },
+  text: { flexShrink: 1 },
 });

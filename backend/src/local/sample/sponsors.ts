@@ -7,11 +7,11 @@ type Entry = Body<'POST /events/:id/sponsors'> & { logo: Logo };
 
 // prettier-ignore
 const SPONSORS = {
-  nordvek: { name: 'Nordvek', tier: 'platinum', booth: 'A1', logo: { mark: 'peak', ink: '#23408E' }, tagline: 'Schedules that survive the site', offer: 'Three months free for chapter members', description: 'Nordvek makes planning software for rail, energy and construction. Visit the booth with your own schedule and leave with a free health check.' },
-  planora: { name: 'Planora', tier: 'gold', booth: 'A2', logo: { mark: 'bars', ink: '#B23A6B' }, tagline: 'Your whole portfolio on one page', offer: '20% off the first year', description: 'Planora ranks projects by value and capacity, so that a board can decide in one meeting.' },
-  arcline: { name: 'Arcline Academy', tier: 'gold', booth: 'B1', logo: { mark: 'ring', ink: '#C2571A' }, tagline: 'Exam preparation in eight evenings', offer: 'A free mock exam', description: 'Small classes, taught by people who still run projects.' },
-  fernhill: { name: 'Fernhill', tier: 'silver', booth: 'B2', logo: { mark: 'leaf', ink: '#2F7A3D', stacked: true }, tagline: 'Carbon budgets for capital projects', description: 'Fernhill measures the carbon of a design while it can still change.' },
-  quadrel: { name: 'Quadrel', tier: 'silver', booth: 'B3', logo: { mark: 'tiles', ink: '#5B3FA8' }, tagline: 'Interim project leaders within a week', description: 'A bench of two hundred senior project and programme managers.' },
+  nordvek: { name: 'Nordvek', tier: 'platinum', booth: 'Booth A1', logo: { mark: 'peak', ink: '#23408E' }, tagline: 'Schedules that survive the site', offer: 'Three months free for chapter members', description: 'Nordvek makes planning software for rail, energy and construction. Visit the booth with your own schedule and leave with a free health check.' },
+  planora: { name: 'Planora', tier: 'gold', booth: 'Booth A2', logo: { mark: 'bars', ink: '#B23A6B' }, tagline: 'Your whole portfolio on one page', offer: '20% off the first year', description: 'Planora ranks projects by value and capacity, so that a board can decide in one meeting.' },
+  arcline: { name: 'Arcline Academy', tier: 'gold', booth: 'Booth B1', logo: { mark: 'ring', ink: '#C2571A' }, tagline: 'Exam preparation in eight evenings', offer: 'A free mock exam', description: 'Small classes, taught by people who still run projects.' },
+  fernhill: { name: 'Fernhill', tier: 'silver', booth: 'Booth B2', logo: { mark: 'leaf', ink: '#2F7A3D', stacked: true }, tagline: 'Carbon budgets for capital projects', description: 'Fernhill measures the carbon of a design while it can still change.' },
+  quadrel: { name: 'Quadrel', tier: 'silver', booth: 'Booth B3', logo: { mark: 'tiles', ink: '#5B3FA8' }, tagline: 'Interim project leaders within a week', description: 'A bench of two hundred senior project and programme managers.' },
   waypost: { name: 'Waypost', tier: 'partner', logo: { mark: 'arrow', ink: '#0E7490' }, tagline: 'The weekly read for project people', description: 'Case studies and job offers, every Thursday.' },
   university: { name: 'Riverside University', tier: 'partner', logo: { mark: 'ring', ink: '#7A1F2B' }, description: "Home of the part-time master's degree in major programme management." },
 } satisfies Record<string, Entry>;
