@@ -80,7 +80,7 @@ export interface Seat {
   /** The change that is on its way to the server. */
   pending: SeatChange | undefined;
   refusal: SeatRefusal | undefined;
-  /** A failure while a refusal is on show. A toast would be hidden behind its sheet. */
+  /** A failure while a refusal is on show. In a browser, a toast would be hidden behind its sheet. */
   problem: ApiError | undefined;
   dismiss: () => void;
 }

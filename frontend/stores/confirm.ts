@@ -13,7 +13,7 @@ export const useConfirm = create<{ open: (Question & { answer: (yes: boolean) =>
   open: undefined,
 }));
 
-/** Asks in the app's one confirm dialog. iOS shows one modal at a time, so do not ask from an open sheet. */
+/** Asks in the app's one confirm dialog. */
 export function confirm(question: Question): Promise<boolean> {
   useConfirm.getState().open?.answer(false);
   return new Promise((resolve) => {

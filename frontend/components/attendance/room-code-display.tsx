@@ -2,11 +2,12 @@ import { formatShortCode } from '@event-companion/contract/shared/codes';
 import { clockRange, clockTime, dayAndTime } from '@event-companion/contract/shared/local-time';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
+import { Overlay } from '@/components/ui/overlay';
 import { QrCode } from '@/components/ui/qr-code';
 import { Heading, Text } from '@/components/ui/text';
 import type { Room } from '@/hooks/use-attendance';
@@ -36,13 +37,7 @@ export function RoomCodeDisplay({ room, onClose }: { room: Room; onClose: () => 
   };
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-      aria-label="Room code"
-    >
+    <Overlay label="Room code" onClose={onClose}>
       <View style={[styles.page, { paddingBottom: insets.bottom }]}>
         <Row
           style={[
@@ -55,7 +50,10 @@ export function RoomCodeDisplay({ room, onClose }: { room: Room; onClose: () => 
           </Text>
           <IconButton icon="close" label="Close" color={colors.onTeal} onPress={onClose} style={styles.close} />
         </Row>
-        <ScrollView contentContainerStyle={[styles.body, sideBySide && styles.sideBySide]}>
+        <ScrollView
+          style={{ marginLeft: insets.left, marginRight: insets.right }}
+          contentContainerStyle={[styles.body, sideBySide && styles.sideBySide]}
+        >
           <QrCode value={roomCode.link} size={size} label="Room QR code" />
           <Column gap="sm" style={[styles.words, sideBySide && styles.beside]}>
             <Heading level={1} variant="title" centered numberOfLines={4} style={scaled(0.06, 20)}>
@@ -77,7 +75,7 @@ export function RoomCodeDisplay({ room, onClose }: { room: Room; onClose: () => 
           </Column>
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

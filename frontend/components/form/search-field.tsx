@@ -1,11 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import type { FieldState } from '@/hooks/use-form';
 import { colors, layout, radius, space } from '@/styles/tokens';
 import { typography } from '@/styles/typography';
 import { fieldStyles } from './field-frame';
+import { TypedInput } from './typed-input';
 
 /** `label` is also the placeholder. */
 type Props = FieldState<string> &
@@ -14,7 +15,7 @@ type Props = FieldState<string> &
 export function SearchField({ label, value, onChange, ...props }: Props): ReactNode {
   return (
     <View style={styles.frame}>
-      <TextInput
+      <TypedInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

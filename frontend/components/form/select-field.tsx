@@ -50,7 +50,7 @@ function Options<Value extends string>({ label, options, value, onChange }: Prop
   );
 }
 
-/** One choice from a list that opens in a sheet. Inside another sheet, use `Chips`. */
+/** One choice from a list that opens in a sheet. */
 export function SelectField<Value extends string>(props: Props<Value>): ReactNode {
   const { label, hint, error, options, value, onChange, placeholder = 'Choose' } = props;
   const [open, setOpen] = useState(false);

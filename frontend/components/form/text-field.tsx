@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 import type { FieldState } from '@/hooks/use-form';
 import { colors } from '@/styles/tokens';
 import { typography } from '@/styles/typography';
 import { FieldFrame, type FieldLabels, fieldStyles } from './field-frame';
+import { TypedInput } from './typed-input';
 
 const KINDS = {
   text: {},
@@ -23,7 +24,7 @@ type Props = FieldLabels &
 export function TextField({ label, hint, error, value, onChange, kind = 'text', ...props }: Props): ReactNode {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <TextInput
+      <TypedInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value}

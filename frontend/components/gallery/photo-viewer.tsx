@@ -1,9 +1,10 @@
 import type { Photo } from '@event-companion/contract';
 import { type ReactNode, type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Ink } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { Overlay } from '@/components/ui/overlay';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useArrowKeys } from '@/hooks/use-arrow-keys';
@@ -95,14 +96,18 @@ export function PhotoViewer({ photos: latest, startAt, loadMore, onClose }: Prop
   useEffect(() => void (nearEnd && fetchMore()), [nearEnd, index]);
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label="Photo"
-    >
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <Overlay label="Photo" onClose={onClose}>
+      <View
+        style={[
+          styles.viewer,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
         <Ink value={colors.onTeal}>
           <Row style={[styles.bar, styles.top]}>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -134,7 +139,7 @@ export function PhotoViewer({ photos: latest, startAt, loadMore, onClose }: Prop
           </Row>
         </Ink>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

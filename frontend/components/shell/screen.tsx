@@ -1,7 +1,8 @@
 import { type ReactNode, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
+import { KeyboardRoom } from '@/components/ui/keyboard-room';
 import { keyboardScrolling } from '@/components/ui/keyboard-scrolling';
 import { Column, Row } from '@/components/ui/layout';
 import { PageFrame, PageViewport } from '@/components/ui/page-frame';
@@ -71,7 +72,7 @@ export function Screen({
   const frame: ViewStyle = { ...centred, paddingTop: pinned ? space.sm : 14, paddingBottom };
 
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+    <KeyboardRoom role="main" style={styles.screen}>
       {!wide && <PhoneHeader kind={kind} title={title} actions={actions} />}
       <OfflineStrip />
       {wide && (
@@ -109,7 +110,7 @@ export function Screen({
         </View>
       ) : null}
       {underTabBar && kind === 'page' && <TabCapsule />}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

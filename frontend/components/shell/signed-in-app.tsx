@@ -2,6 +2,8 @@ import { useIsFetching } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayHost } from '@/components/ui/overlay';
 import { Loaded } from '@/components/ui/states';
 import { useAccountRefresh, useMe } from '@/hooks/use-account';
 import { useDebounced } from '@/hooks/use-debounced';
@@ -21,15 +23,14 @@ function AfterFirstScreen(): ReactNode {
   return later && <later.BackgroundWork />;
 }
 
-export function SignedInApp(): ReactNode {
+function Screens(): ReactNode {
   const wide = useWide();
-  const { profileComplete } = useMe();
-  useAccountRefresh();
-  if (!profileComplete) return <ProfileGate />;
+  // A phone on its side has its notch or its buttons there. The rail keeps clear of the left by itself.
+  const { left, right } = useSafeAreaInsets();
   return (
     <View style={styles.app}>
       {wide && <Rail />}
-      <View style={styles.screens}>
+      <View style={[styles.screens, { paddingLeft: wide ? 0 : left, paddingRight: right }]}>
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
@@ -40,6 +41,12 @@ export function SignedInApp(): ReactNode {
       </CrashGuard>
     </View>
   );
+}
+
+export function SignedInApp(): ReactNode {
+  const { profileComplete } = useMe();
+  useAccountRefresh();
+  return <OverlayHost>{profileComplete ? <Screens /> : <ProfileGate />}</OverlayHost>;
 }
 
 const styles = StyleSheet.create({ app: { flex: 1, flexDirection: 'row' }, screens: { flex: 1, minWidth: 0 } });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/use-wide';
 import { colors, radius, space } from '@/styles/tokens';
 import { IconButton, Ink } from './button';
+import { KeyboardRoom } from './keyboard-room';
 import { Row } from './layout';
+import { Overlay } from './overlay';
 import { Heading } from './text';
 
 interface Props {
@@ -20,20 +22,17 @@ export function Sheet({ title, onClose, children, centered }: Props): ReactNode 
   const floats = useWide() || centered;
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, floats && styles.centered, { paddingTop: insets.top + space.xl }]}
-      >
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardRoom style={[styles.backdrop, floats && styles.centered, { paddingTop: insets.top + space.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, floats ? styles.dialog : { paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            floats
+              ? [styles.dialog, { marginBottom: Math.max(insets.bottom, space.xl) }]
+              : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
+        >
           <Ink value={colors.teal}>
             {!floats && <View style={styles.handle} />}
             <Row style={styles.head}>
@@ -45,8 +44,8 @@ export function Sheet({ title, onClose, children, centered }: Props): ReactNode 
             </ScrollView>
           </Ink>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardRoom>
+    </Overlay>
   );
 }
 
@@ -59,7 +58,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  dialog: { width: '92%', maxWidth: 500, borderRadius: radius.sheet, marginBottom: space.xl },
+  dialog: { width: '92%', maxWidth: 500, borderRadius: radius.sheet },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,0 +1,1 @@
+export { TextInput as TypedInput } from 'react-native';
