@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { unescape } from 'node:querystring';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import type { Upload } from './domain';
@@ -9,6 +10,11 @@ const NO_FILE = 'Choose a file to send.';
 /** Refuses as soon as the limit is passed. `toBuffer` alone would first wait for the rest, however long. */
 function bytesOf(part: MultipartFile, overLimit: Refusal): Promise<Buffer> {
   return Promise.race([part.toBuffer(), once(part.file, 'limit').then(() => Promise.reject(overLimit))]);
+}
+
+/** React Native percent-encodes a file's name. A percent sign that starts no escape stays as it is. */
+function nameOf({ filename = '' }: MultipartFile): string {
+  return unescape(filename).replace(/[/\\\p{Cc}]/gu, '_');
 }
 
 /** The `file` part and the text fields of a multipart request. */
@@ -26,7 +32,7 @@ export async function readUpload(
     for await (const part of request.parts({
       limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 32 * 1024 },
     })) {
-      if (part.type === 'file') upload = { name: part.filename, bytes: await bytesOf(part, overLimit) };
+      if (part.type === 'file') upload = { name: nameOf(part), bytes: await bytesOf(part, overLimit) };
       else fields.set(part.fieldname, part.value);
     }
   } catch (error) {

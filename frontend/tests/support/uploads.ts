@@ -8,9 +8,9 @@ export const PIXEL = Buffer.from(
   'base64',
 );
 
-/** A phone's networking reads an upload's part from disk. Node's does not, so this does. */
+/** A phone's networking reads an upload's part from disk and percent-encodes its name. Node's does neither. */
 export async function upload({ file, query }: CallInput<'POST /media'>) {
-  const head = `--part\r\nContent-Disposition: form-data; name="file"; filename="${file!.name}"\r\n\r\n`;
+  const head = `--part\r\nContent-Disposition: form-data; name="file"; filename="${encodeURIComponent(file!.name)}"\r\n\r\n`;
   const body = Buffer.concat([Buffer.from(head), disk.get(file!.uri)!, Buffer.from('\r\n--part--\r\n')]);
   const headers = { ...authHeaders(), 'Content-Type': 'multipart/form-data; boundary=part' };
   return (await create().post(`${SERVER_URL}/api/v1/media`, body, { params: query, headers })).data;
