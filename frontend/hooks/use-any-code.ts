@@ -13,7 +13,7 @@ import { type Verdict, wrongKind } from '@/utils/verdict';
 import { useMyRegistrations } from './use-registrations';
 import { useVerdict, type Verdicts } from './use-verdict';
 
-export interface CodeVerdict extends Verdict {
+interface CodeVerdict extends Verdict {
   /** Where to go from here. */
   next?: { label: string; path: string };
 }

@@ -23,7 +23,7 @@ export interface Loadable<Data> {
   loadMore?: () => void;
 }
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Keeps the reply on the device, to show at once and offline. Nothing is saved without it. */
   saved?: Retention;
   enabled?: boolean;
@@ -108,7 +108,7 @@ export interface Action<Input, Result> {
 
 export type ApiAction<R extends Route> = Action<CallInput<R>, Reply<R>>;
 
-export interface ActionOptions<Input, Result> {
+interface ActionOptions<Input, Result> {
   /** API paths to read again afterwards. Also after a failure, since a write that timed out may have landed. */
   refresh?: string[];
   onSuccess?: (result: Result, input: Input) => unknown;

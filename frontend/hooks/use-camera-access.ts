@@ -1,9 +1,9 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onFrontChange } from '@/services/app-state';
 
 /** `denied` may be asked about again. `blocked` can only be changed in the system's settings. */
-export type CameraAccess = 'asking' | 'granted' | 'denied' | 'blocked';
+type CameraAccess = 'asking' | 'granted' | 'denied' | 'blocked';
 
 async function accessAfter(answer: Promise<PermissionResponse>): Promise<CameraAccess> {
   const { granted, canAskAgain } = await answer.catch(() => ({ granted: false, canAskAgain: true }));
@@ -16,11 +16,9 @@ export function useCameraAccess(): { access: CameraAccess; ask: () => void } {
   const [access, setAccess] = useState<CameraAccess>('asking');
   useEffect(() => {
     void accessAfter(Camera.requestCameraPermissionsAsync()).then(setAccess);
-    const subscription = AppState.addEventListener('change', async (state) => {
-      if (state === 'active' && (await accessAfter(Camera.getCameraPermissionsAsync())) === 'granted')
-        setAccess('granted');
+    return onFrontChange(async (inFront) => {
+      if (inFront && (await accessAfter(Camera.getCameraPermissionsAsync())) === 'granted') setAccess('granted');
     });
-    return () => subscription.remove();
   }, []);
   return { access, ask: () => void accessAfter(Camera.requestCameraPermissionsAsync()).then(setAccess) };
 }

@@ -2,7 +2,7 @@ import type { PersonalAgenda } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { clockTime } from '@event-companion/contract/shared/local-time';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onFrontChange } from '@/services/app-state';
 import { type Reminder, setReminders } from '@/services/reminders';
 import { useAccount } from '@/stores/account';
 import { type ReminderChoice, restoreReminderChoice, useReminderStore } from '@/stores/reminders';
@@ -50,7 +50,6 @@ export function useReminderDelivery(): void {
       if (reminders) setReminders(reminders, raise).catch(() => undefined);
     }
     update();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && update());
-    return () => subscription.remove();
+    return onFrontChange((inFront) => inFront && update());
   }, [agendas, choice, permission]);
 }

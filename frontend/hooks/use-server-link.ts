@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { api } from '@/services/api';
+import { onFrontChange } from '@/services/app-state';
 import { onSignal, openLive } from '@/services/live';
 import { onNetworkChange } from '@/services/network-changes';
 import { refresh } from '@/services/query-client';
@@ -18,10 +18,7 @@ function probe(): void {
 export function useReachabilityWatch(): void {
   const online = useOnline();
   useEffect(() => onNetworkChange((connected) => (connected ? probe() : reachability.set(false))), []);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => onFrontChange((inFront) => focusManager.setFocused(inFront)), []);
   useEffect(() => {
     if (online) return;
     const timer = setInterval(probe, PROBE_INTERVAL_MS);

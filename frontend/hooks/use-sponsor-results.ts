@@ -1,7 +1,7 @@
 import type { SponsorComparison, SponsorResults } from '@event-companion/contract';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { routeUrl } from '@/services/api';
+import { onFrontChange } from '@/services/app-state';
 import { sendTouches } from '@/stores/sponsor-touches';
 import { type Loadable, useApiQuery } from './use-api';
 import { useOpenFile } from './use-files';
@@ -26,8 +26,5 @@ export function useReport({ id, name }: { id: string; name: string }): { open: (
 
 /** Timers stop in the background, so counts that are still gathering go out as the app leaves the screen. */
 export function useTouchDelivery(): void {
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => void (state !== 'active' && sendTouches()));
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => onFrontChange((inFront) => inFront || sendTouches()), []);
 }

@@ -17,7 +17,7 @@ export function useSponsor(id: string): Loadable<SponsorPage> {
   return query;
 }
 
-export type SponsorFields = Body<'PATCH /sponsors/:id'>;
+type SponsorFields = Body<'PATCH /sponsors/:id'>;
 
 /** Adds a sponsor to the event, or changes the one with this id. */
 export function useSaveSponsor(eventId: string, id: string | undefined): Action<SponsorFields, SponsorPage> {

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { takeTurns } from '@/utils/take-turns';
 import type { Verdict } from '@/utils/verdict';
 
 /** A verdict is cleared after a while, so that it is never taken for that of the next person. */
@@ -20,7 +21,7 @@ function failure(error: unknown): Verdict {
 export function useVerdict<Shown extends Verdict = Verdict>(): Verdicts<Shown> {
   const [verdict, show] = useState<Shown>();
   const [waiting, setWaiting] = useState(0);
-  const turn = useRef<Promise<unknown>>(undefined);
+  const [inTurn] = useState(takeTurns);
 
   useEffect(() => {
     const timer = verdict && setTimeout(() => show(undefined), SHOWN_MS);
@@ -29,9 +30,7 @@ export function useVerdict<Shown extends Verdict = Verdict>(): Verdicts<Shown> {
 
   async function decide(judge: () => Promise<Shown | undefined>): Promise<Verdict | undefined> {
     setWaiting((count) => count + 1);
-    const deciding = Promise.resolve(turn.current).then(judge).catch(failure);
-    turn.current = deciding;
-    const decided = await deciding;
+    const decided = await inTurn(judge).catch(failure);
     show(decided as Shown | undefined);
     setWaiting((count) => count - 1);
     return decided;

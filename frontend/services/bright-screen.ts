@@ -1,14 +1,15 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { takeTurns } from '@/utils/take-turns';
 
 const TAG = 'bright-screen';
 
-let queue: Promise<unknown> = Promise.resolve();
+const turns = takeTurns();
 
 /** Steps take turns, or a quick return to the screen would note full brightness as the level to go back to. */
 function inTurn(step: () => Promise<unknown>): void {
-  queue = queue.then(step).catch(() => undefined);
+  turns(step).catch(() => undefined);
 }
 
 /** Keeps the screen on and at full brightness, until the returned function is called. */

@@ -13,6 +13,8 @@ export interface RemoteFile {
   keepAs?: string;
 }
 
+const SHEET_OPENS_MS = 1000;
+
 /** The system may purge its cache at any time, so kept files go with the documents. */
 const folderIn = (root: Directory): Directory => new Directory(root, 'downloads');
 
@@ -37,7 +39,8 @@ export async function openFile({ url, name, keepAs }: RemoteFile): Promise<void>
     if (file.exists) file.delete();
     partial.move(file);
   }
-  await Sharing.shareAsync(file.uri);
+  // iOS never answers if the person picks an app in the sheet and then cancels, so only an early failure is waited for.
+  await Promise.race([Sharing.shareAsync(file.uri), new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS))]);
 }
 
 export async function wipeFiles(): Promise<void> {

@@ -1,4 +1,6 @@
 import type { NotificationRequest } from 'expo-notifications';
+import { takeTurns } from '@/utils/take-turns';
+import { loadLibrary } from './push/load-library';
 import { systemNotices } from './push/system-notices';
 import type { Push } from './push/types';
 
@@ -22,7 +24,7 @@ function isCurrent({ content }: NotificationRequest, { title, body, at }: Remind
 }
 
 async function reconcile(reminders: Reminder[]): Promise<void> {
-  const library = await import('expo-notifications');
+  const library = await loadLibrary();
   const allowed = reminders.length > 0 && (await systemNotices.permission()) === 'granted';
   const soonest = allowed ? reminders.slice(0, MOST_PENDING) : [];
   const missing = new Map(soonest.map((reminder) => [PREFIX + reminder.id, reminder]));
@@ -49,14 +51,12 @@ async function reconcile(reminders: Reminder[]): Promise<void> {
   }
 }
 
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /**
  * Makes these, soonest first, the only reminders that the system holds. Calls take turns, so that the last one decides.
  * `_raise` is for the web, which has no scheduler.
  */
 export function setReminders(reminders: Reminder[], _raise?: (push: Push) => void): Promise<void> {
-  const result = turn.then(() => reconcile(reminders));
-  turn = result.catch(() => undefined);
-  return result;
+  return inTurn(() => reconcile(reminders));
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { takeTurns } from '@/utils/take-turns';
 
 /**
  * What the device keeps for the signed-in person. Android's AsyncStorage holds 6 MB in all and cannot read a row over
@@ -20,14 +21,8 @@ interface Head {
   retention: Retention;
 }
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** A value spans several rows, so reads and writes take turns. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = queue.then(work);
-  queue = result.catch(() => undefined);
-  return result;
-}
+const inTurn = takeTurns();
 
 const pieceKeys = ({ key, pieces }: Head): string[] =>
   Array.from({ length: pieces }, (_, index) => `${PREFIX}:piece:${index}:${key}`);

@@ -10,7 +10,7 @@ export interface Unsent {
   problem?: string;
 }
 
-export interface ChatDraft {
+interface ChatDraft {
   text: string;
   /** Newest first. */
   unsent: Unsent[];

@@ -42,7 +42,7 @@ export function acceptCheckIn(eventId: string, person: CheckIn): DoorVerdict {
   return checkedInVerdict(person);
 }
 
-export function refusalVerdict(event: EventSummary, error: unknown): DoorVerdict {
+function refusalVerdict(event: EventSummary, error: unknown): DoorVerdict {
   if (!(error instanceof ApiError)) throw error;
   if (error.code === 'NOT_VALID') return notValidVerdict(error.message, error.body.reason as ScanOutcome);
   if (error.code !== 'ALREADY_CHECKED_IN') return { kind: 'refused', title: 'Not checked in', note: error.message };

@@ -5,6 +5,7 @@ import { ApiError } from '@/services/api-error';
 import { refresh, updateReply } from '@/services/query-client';
 import { reachability } from '@/services/reachability';
 import { readSaved, writeSaved } from '@/services/saved-data';
+import { takeTurns } from '@/utils/take-turns';
 import { onSignOut } from './account';
 import { toast, toastProblem } from './toast';
 
@@ -22,7 +23,7 @@ export type QueuedResponse = PollResponse & { refusal?: { title: string; message
 export const usePollQueue = create<{ queue: QueuedResponse[] }>(() => ({ queue: [] }));
 
 let restoring: Promise<void> | undefined;
-let turns: Promise<unknown> = Promise.resolve();
+const turns = takeTurns();
 /** Counts sign-outs, so that a call still under way leaves nothing behind for the next person. */
 let signOuts = 0;
 
@@ -34,9 +35,7 @@ export function restorePollQueue(): Promise<void> {
 /** Sending takes turns, so that nothing goes twice and an old answer cannot overtake a newer one. */
 function inTurn<T>(work: (stillSignedIn: () => boolean) => Promise<T>): Promise<T> {
   const startedAt = signOuts;
-  const result = turns.then(restorePollQueue).then(() => work(() => signOuts === startedAt));
-  turns = result.catch(() => undefined);
-  return result;
+  return turns(() => restorePollQueue().then(() => work(() => signOuts === startedAt)));
 }
 
 /** Replaces or removes what is queued for a poll or session. False, with nothing changed, if it cannot be saved. */

@@ -27,7 +27,7 @@ export async function sendTouches(): Promise<void> {
   try {
     await api('POST /sponsor-touches', { body: { touches: batch.map(([, touch]) => touch) } });
   } catch (error) {
-    if (error instanceof ApiError && (error.isOffline || error.status >= 429)) return sendIn(RETRY_MS);
+    if (error instanceof ApiError && error.isPassing) return sendIn(RETRY_MS);
   }
   for (const [key] of batch) waiting.delete(key);
   sendIn(GATHER_MS);

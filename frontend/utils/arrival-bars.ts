@@ -4,7 +4,7 @@ import { type EventZone, wallClock } from '@event-companion/contract/shared/loca
 const STEPS_IN_MINUTES = [5, 10, 15, 30];
 const MOST_BARS = 48;
 
-export interface ArrivalDay {
+interface ArrivalDay {
   /** `2027-03-18` */
   day: string;
   stepMinutes: number;

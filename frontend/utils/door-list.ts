@@ -3,7 +3,7 @@ import { EMPTY_STAMP, partOf, STAMP_LENGTH, stampOf } from '@event-companion/con
 import { fold, hasWords, searchWords } from '@event-companion/contract/shared/search';
 
 /** Someone on the door list. */
-export interface Guest {
+interface Guest {
   id: string;
   name: string;
   type: RegistrationType;

@@ -11,7 +11,7 @@ import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { openNotification, useInbox, useReadAll } from '@/hooks/use-notifications';
 import { useNow } from '@/hooks/use-now';
-import { useUnreadCount } from '@/hooks/use-unread-count';
+import { useUnread } from '@/stores/unread';
 import { colors, radius } from '@/styles/tokens';
 import { deviceClock, deviceDay } from '@/utils/device-time';
 import { PushBanner } from './push-banner';
@@ -65,7 +65,7 @@ export function Inbox(): ReactNode {
   const inbox = useInbox();
   const readAll = useReadAll();
   const now = useNow(60_000);
-  const anyUnread = useUnreadCount() > 0 || inbox.data?.some(({ readAt }) => !readAt);
+  const anyUnread = useUnread().notifications > 0 || inbox.data?.some(({ readAt }) => !readAt);
   return (
     <Screen
       title="Notifications"

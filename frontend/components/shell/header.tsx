@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/layout';
 import { Heading } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useMe } from '@/hooks/use-account';
-import { useUnreadCount } from '@/hooks/use-unread-count';
+import { useUnread } from '@/stores/unread';
 import { colors, layout, space } from '@/styles/tokens';
 import { goBack, goTo } from '@/utils/navigate';
 import { UnreadDot, withUnread } from './unread-dot';
@@ -33,7 +33,7 @@ function ProfileButton(): ReactNode {
 }
 
 function Bell(): ReactNode {
-  const unread = useUnreadCount();
+  const unread = useUnread().notifications;
   return (
     <Touchable
       label={withUnread('Notifications', unread)}

@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useUnreadChats } from '@/hooks/use-unread-chats';
-import { useUnreadCount } from '@/hooks/use-unread-count';
+import { useUnread } from '@/stores/unread';
 import { colors, layout, radius, shadows, space } from '@/styles/tokens';
 import { goTo } from '@/utils/navigate';
 import { INBOX, PROFILE, type Section, useSections } from './sections';
@@ -27,7 +26,8 @@ function SectionTabs({
   /** Leaves only the current tab its label. */
   crowded?: boolean;
 }): ReactNode {
-  const unread: Record<string, number> = { Inbox: useUnreadCount(), Connections: useUnreadChats() };
+  const { notifications, chats } = useUnread();
+  const unread: Record<string, number> = { Inbox: notifications, Connections: chats };
   return sections.map((section) => {
     const selected = section === current;
     const ink = selected ? colors.teal : colors.onTealSoft;

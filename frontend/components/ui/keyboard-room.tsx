@@ -1,4 +1,5 @@
 import { type ReactNode, useSyncExternalStore } from 'react';
+// eslint-disable-next-line no-restricted-imports -- this is its one use
 import { Keyboard, KeyboardAvoidingView, Platform, type ViewProps } from 'react-native';
 
 function onKeyboardChange(listener: () => void): () => void {

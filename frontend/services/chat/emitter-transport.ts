@@ -1,9 +1,10 @@
 import type { ChatMessage } from '@event-companion/contract';
 import type { api } from '@/services/api';
 import { ApiError } from '@/services/api-error';
+import { takeTurns } from '@/utils/take-turns';
 import type { ChatTransport } from './transport';
 
-export interface EmitterTransport extends ChatTransport {
+interface EmitterTransport extends ChatTransport {
   setConnected: (connected: boolean) => void;
 }
 
@@ -27,7 +28,7 @@ export class ChatEmitter {
   join(userId: string, call: typeof api): EmitterTransport {
     const member: Member = { userId, connected: true, listeners: new Set() };
     const watchers = new Set<() => void>();
-    let previous: Promise<unknown> = Promise.resolve();
+    const inTurn = takeTurns();
     this.members.add(member);
     return {
       isConnected: () => member.connected,
@@ -41,14 +42,12 @@ export class ChatEmitter {
         if (!member.connected) throw ApiError.offline();
         const params = { id: connectionId };
         // A socket keeps its messages in order, which calls side by side would not.
-        const sending = previous.then(async () => {
+        return inTurn(async () => {
           const { person } = await call('GET /connections/:id', { params });
           const message = await call('POST /connections/:id/messages', { params, body });
           this.deliver(message, [userId, person.id]);
           return message;
         });
-        previous = sending.catch(() => undefined);
-        return sending;
       },
     };
   }

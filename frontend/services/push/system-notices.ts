@@ -1,12 +1,13 @@
 import type { NotificationResponse } from 'expo-notifications';
 import { Linking } from 'react-native';
+import { loadLibrary } from './load-library';
 import type { SystemNotices } from './types';
 
 const CHANNEL = 'updates';
 
-/** Importing it throws in Expo Go on Android. Android 13 asks for permission only once a channel exists. */
+/** Android 13 asks for permission only once a channel exists. */
 async function load(): Promise<typeof import('expo-notifications')> {
-  const library = await import('expo-notifications');
+  const library = await loadLibrary();
   await library.setNotificationChannelAsync(CHANNEL, {
     name: 'Event updates',
     importance: library.AndroidImportance.HIGH,
