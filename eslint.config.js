@@ -5,6 +5,8 @@ import typescript from 'typescript-eslint';
 /** The app's layers, top first. Each may import only those below it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'stores', 'services'];
 
+const KIT_REPLACES = { Modal: 'Sheet or Overlay', Alert: 'confirm or toast', KeyboardAvoidingView: 'KeyboardRoom' };
+
 const appImports = (layer) => ({
   files: [`frontend/${layer}/**`],
   rules: {
@@ -72,6 +74,14 @@ export default defineConfig([
     files: ['frontend/**/*.{ts,tsx}', 'contract/src/shared/**'],
     ignores: ['**/*.web.*', '**/tests/**'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        ...Object.entries(KIT_REPLACES).map(([name, ours]) => ({
+          name: 'react-native',
+          importNames: [name],
+          message: `Use ${ours}, which works on phones and the web.`,
+        })),
+      ],
       'no-restricted-globals': [
         'error',
         'window',
@@ -88,6 +98,11 @@ export default defineConfig([
           object: 'Intl',
           property,
           message: 'Hermes lacks it.',
+        })),
+        ...['timeout', 'any'].map((property) => ({
+          object: 'AbortSignal',
+          property,
+          message: 'React Native lacks it.',
         })),
         ...['toSorted', 'toReversed', 'toSpliced', 'groupBy', 'formatRange', 'formatToParts'].map((property) => ({
           property,

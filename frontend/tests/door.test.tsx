@@ -9,17 +9,6 @@ import { arrivalDays } from '@/utils/arrival-bars';
 import { AWAY_MS, HeldCodes } from '@/utils/held-codes';
 import { createEvent, openApp, organizer, person } from './support/app';
 
-jest.mock('expo-camera', () => {
-  const { View } = jest.requireActual('react-native');
-  return {
-    CameraView: (props: object) => <View testID="camera" {...props} />,
-    Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
-  };
-});
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(async () => undefined),
-  createAudioPlayer: jest.fn(() => ({ currentTime: 0, seekTo: jest.fn(), play: jest.fn() })),
-}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),

@@ -11,6 +11,7 @@ import type { ChatTransport } from '@/services/chat/transport';
 import { liveSocket, openLive } from '@/services/live';
 import { queryClient } from '@/services/query-client';
 import { forgetAccount, signIn } from '@/stores/account';
+import { useUnread } from '@/stores/unread';
 import { createEvent, openApp, organizer, person } from './support/app';
 import { notificationCentre } from './support/notification-centre';
 
@@ -89,6 +90,7 @@ describe('pushes', () => {
     await listening();
     await announce('Lunch');
     await button('Unread: Congress: Lunch. On the terrace.');
+    await waitFor(() => expect(useUnread.getState().notifications).toBe(1));
     fireEvent.press(await button('Open settings'));
     expect(openSettings).toHaveBeenCalled();
     expect(callsTo('POST /devices')).toEqual([]);

@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { cleanup, configure } from '@testing-library/react-native';
 import { reachability } from '@/services/reachability';
 import { forgetAccount, useAccount } from '@/stores/account';
@@ -5,9 +6,13 @@ import { notificationCentre } from './notification-centre';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Replies come from a real server in their own time, outside any act().
-const reportError = console.error;
-console.error = (...parts) => void (String(parts[0]).includes('not wrapped in act') || reportError(...parts));
+/** What a development build would show in a red or yellow box. It fails the test. */
+const complaints: string[] = [];
+
+console.error = console.warn = (...parts) => {
+  // Replies come from a real server in their own time, outside any act().
+  if (!String(parts[0]).includes('not wrapped in act')) complaints.push(format(...parts));
+};
 
 afterEach(async () => {
   cleanup();
@@ -15,4 +20,5 @@ afterEach(async () => {
   useAccount.setState({ restored: false });
   reachability.set(true);
   notificationCentre.reset();
+  expect(complaints.splice(0)).toEqual([]);
 });

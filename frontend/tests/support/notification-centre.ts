@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 type Decision = 'granted' | 'denied';
 
-export interface Notice {
+interface Notice {
   identifier: string;
   content: Library.NotificationContentInput;
   /** As the library hands it to the phone: a date is `{ type: 'date', timestamp }`. */

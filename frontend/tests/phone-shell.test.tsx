@@ -1,0 +1,119 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
+import { Profiler, type ReactNode, useState } from 'react';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { TextField } from '@/components/form/text-field';
+import { CrashGuard } from '@/components/shell/crash-guard';
+import { KeyboardRoom } from '@/components/ui/keyboard-room';
+import { OverlayHost } from '@/components/ui/overlay';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { loadLibrary } from '@/services/push/load-library';
+import { confirm } from '@/stores/confirm';
+import { toast } from '@/stores/toast';
+import { openApp, organizer } from './support/app';
+
+const onAndroid = Platform.OS === 'android';
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+
+function Host({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <OverlayHost>{children}</OverlayHost>
+    </SafeAreaInsetsContext>
+  );
+}
+
+/** Android's Back button, or the escape gesture and the header's button on iOS. */
+function goBack(overlayTitle?: string) {
+  if (onAndroid) act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else if (overlayTitle) fireEvent(screen.getByRole('heading', { name: overlayTitle }), 'accessibilityEscape');
+  else fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+}
+
+test('Back closes a question, then the sheet under it, then asks before it leaves a changed form', async () => {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  await openApp('/console/events/new', await organizer());
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Congress');
+  await press(/^Time zone/);
+  expect(screen.queryByLabelText('Title')).toBeNull();
+
+  let answer!: Promise<boolean>;
+  act(() => void (answer = confirm({ title: 'Over the sheet?', message: 'It is.', yes: 'Yes' })));
+  act(() => toast('Over both'));
+  expect(screen.getByText('Over both')).toBeTruthy();
+  expect(screen.queryByRole('heading', { name: 'Time zone' })).toBeNull();
+  goBack('Over the sheet?');
+  expect(await answer).toBe(false);
+  goBack('Time zone');
+
+  goBack();
+  await screen.findByText('Discard your changes?');
+  goBack('Discard your changes?');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Congress');
+  goBack();
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByDisplayValue('Congress', { includeHiddenElements: true })).toBeNull());
+  expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('a field in a sheet is never handed its old text after a keystroke, and still follows its owner', () => {
+  const drawn: string[] = [];
+  function Form() {
+    const [text, setText] = useState('');
+    const note = () => void drawn.push(screen.queryByLabelText('Name')?.props.value);
+    return (
+      <Sheet title="Add" onClose={() => undefined}>
+        <Profiler id="field" onRender={(_, phase) => phase !== 'mount' && note()}>
+          <TextField label="Name" value={text} onChange={(typed) => setText(typed.slice(0, 2))} />
+        </Profiler>
+      </Sheet>
+    );
+  }
+  render(<Form />, { wrapper: Host });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'An');
+  expect(drawn[0]).toBe('An');
+  expect(drawn).not.toContain('');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('An');
+});
+
+test('a crash in a sheet stays with what opened it', () => {
+  const reported = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  function Broken(): ReactNode {
+    throw new Error('Broken');
+  }
+  render(
+    <Host>
+      <Text>The rest</Text>
+      <CrashGuard silent>
+        <Sheet title="Broken" onClose={() => undefined}>
+          <Broken />
+        </Sheet>
+      </CrashGuard>
+    </Host>,
+  );
+  reported.mockRestore();
+  expect(screen.getByText('The rest')).toBeTruthy();
+});
+
+test('the room made for the keyboard is all given back', async () => {
+  const report = (name: string, screenY: number) =>
+    act(async () => DeviceEventEmitter.emit(name, { endCoordinates: { screenX: 0, screenY, width: 390, height: 0 } }));
+  render(<KeyboardRoom testID="room" />);
+  const layout = { x: 0, y: 0, width: 390, height: 844 };
+  await act(async () => screen.getByTestId('room').props.onLayout({ persist() {}, nativeEvent: { layout } }));
+
+  await report(onAndroid ? 'keyboardDidShow' : 'keyboardWillShow', 500);
+  expect(screen.getByTestId('room')).toHaveStyle({ paddingBottom: 344 });
+  // Android sends the height between its status and navigation bars.
+  await (onAndroid ? report('keyboardDidHide', 772) : report('keyboardWillHide', 844));
+  expect(screen.getByTestId('room')).toHaveStyle({ paddingBottom: 0 });
+});
+
+test('Expo Go on Android never loads the notifications library', async () => {
+  jest.mocked(isRunningInExpoGo).mockReturnValue(true);
+  expect(await loadLibrary().then(Boolean, () => false)).toBe(!onAndroid);
+  jest.mocked(isRunningInExpoGo).mockReturnValue(false);
+});
