@@ -9,4 +9,13 @@ const routeFiles = readdirSync(join(__dirname, 'app'), { recursive: true })
 mkdirSync(join(__dirname, '.expo'), { recursive: true });
 writeFileSync(join(__dirname, '.expo/route-files.json'), JSON.stringify(routeFiles.sort()));
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+const { getTransformOptions } = config.transformer;
+
+// In a browser a module runs when it is first used, so the first screen does not wait for the rest.
+config.transformer.getTransformOptions = async (entries, options, dependenciesOf) => {
+  const defaults = await getTransformOptions(entries, options, dependenciesOf);
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: options.platform === 'web' } };
+};
+
+module.exports = config;

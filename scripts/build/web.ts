@@ -63,7 +63,7 @@ async function precompress(): Promise<void> {
   await Promise.all(
     files.map(async (file) => {
       const bytes = await readFile(join(DIST, file));
-      const quality = file.endsWith('.wasm') ? 9 : 10;
+      const quality = file.endsWith('.wasm') ? 9 : 11;
       await writeFile(
         join(DIST, `${file}.br`),
         await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
