@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { ScreenFor } from '@/components/shell/screen';
 import { useLaterCode } from '@/hooks/use-later-code';
+import { startFirstReads } from '@/stores/first-reads';
 
 /*
  * The web app comes in two parts: the screens that a visit starts on, and everything else. Expo Router's own async
@@ -37,4 +38,5 @@ const context = Object.assign(
   },
 );
 
+void startFirstReads(location.pathname);
 registerRootComponent(() => <ExpoRoot context={context} />);

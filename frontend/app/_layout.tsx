@@ -26,7 +26,7 @@ export default function RootLayout(): ReactNode {
   const ready = useAppFonts() && restored;
   const wide = useWide();
   useReachabilityWatch();
-  useEffect(() => void restoreAccount(), []);
+  useEffect(() => void (restored || restoreAccount()), [restored]);
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
   if (!ready) return null;
 

@@ -1,17 +1,10 @@
 import type { ReadRoute, Reply, Route } from '@event-companion/contract';
-import {
-  hashKey,
-  keepPreviousData,
-  type QueryKey,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { api, type CallInput, type Target } from '@/services/api';
 import type { ApiError } from '@/services/api-error';
-import { keyOf, refresh, restoreQuery } from '@/services/query-client';
-import type { Retention } from '@/services/saved-data';
+import { refresh, restoreQuery } from '@/services/query-client';
+import { type ItemOf, listRead, type Read, type ReadOptions, replyRead } from '@/services/reads';
 import { toastProblem } from '@/stores/toast';
 
 /** No data and no error means loading. Data with an error means the last good copy. */
@@ -23,33 +16,16 @@ export interface Loadable<Data> {
   loadMore?: () => void;
 }
 
-interface ReadOptions {
-  /** Keeps the reply on the device, to show at once and offline. Nothing is saved without it. */
-  saved?: Retention;
-  enabled?: boolean;
-  staleTime?: number;
-  /** Shows the previous results while the next load, as for a search. */
-  keepPrevious?: boolean;
-}
-
 /** Whether the saved copy is still being read, during which a failed call is not yet a failure. */
-function useRestoring(key: QueryKey, wanted: boolean): boolean {
-  const hash = hashKey(key);
+function useRestoring({ queryKey, meta, enabled }: Read, loaded: boolean): boolean {
+  const wanted = Boolean(meta.saved) && enabled && !loaded;
+  const hash = wanted ? hashKey(queryKey) : undefined;
   const [restored, setRestored] = useState<string>();
-  const restore = useEffectEvent(() => restoreQuery(key));
+  const restore = useEffectEvent(() => restoreQuery(queryKey));
   useEffect(() => {
-    if (wanted) void restore().then(() => setRestored(hash));
-  }, [hash, wanted]);
+    if (hash) void restore().then(() => setRestored(hash));
+  }, [hash]);
   return wanted && restored !== hash;
-}
-
-function sharedOptions({ saved, enabled = true, staleTime = 10_000, keepPrevious }: ReadOptions): {
-  meta: { saved?: Retention };
-  enabled: boolean;
-  staleTime: number;
-  placeholderData?: typeof keepPreviousData;
-} {
-  return { meta: { saved }, enabled, staleTime, placeholderData: keepPrevious ? keepPreviousData : undefined };
 }
 
 export function useApiQuery<R extends ReadRoute>(
@@ -57,21 +33,10 @@ export function useApiQuery<R extends ReadRoute>(
   target: Target<R>,
   options: ReadOptions = {},
 ): Loadable<Reply<R>> {
-  const queryKey = keyOf(route, target);
-  const { data, error, refetch } = useQuery<Reply<R>>({
-    queryKey,
-    queryFn: () => api(route, target as CallInput<R>),
-    ...(sharedOptions(options) as object),
-  });
-  const restoring = useRestoring(queryKey, Boolean(options.saved) && options.enabled !== false);
+  const read = replyRead(route, target, options);
+  const { data, error, refetch, isPlaceholderData } = useQuery(read);
+  const restoring = useRestoring(read, data !== undefined && !isPlaceholderData);
   return { data: error?.isDenial ? undefined : data, error: restoring ? null : error, refetch };
-}
-
-type ItemOf<R extends Route> = Reply<R> extends { items: (infer Item)[] } ? Item : never;
-type PageOf<R extends Route> = { items: ItemOf<R>[]; nextCursor: string | null };
-
-function allItems<Item>({ pages }: { pages: { items: Item[] }[] }): Item[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** A list that comes in pages. `List` asks for the next as it is scrolled. */
@@ -80,20 +45,9 @@ export function useApiList<R extends ReadRoute>(
   target: Target<R>,
   options: ReadOptions = {},
 ): Loadable<ItemOf<R>[]> {
-  const queryKey = keyOf(route, target, 'pages');
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) =>
-      api(route, {
-        ...target,
-        query: { ...(target.query as object), cursor: pageParam || undefined },
-      } as CallInput<R>) as Promise<PageOf<R>>,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: allItems<ItemOf<R>>,
-    ...sharedOptions(options),
-  });
-  const restoring = useRestoring(queryKey, Boolean(options.saved) && options.enabled !== false);
+  const read = listRead(route, target, options);
+  const { data, error, refetch, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery(read);
+  const restoring = useRestoring(read, data !== undefined && !isPlaceholderData);
   const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
   return { data: error?.isDenial ? undefined : data, error: restoring ? null : error, refetch, loadMore };
 }

@@ -18,7 +18,9 @@ import { type Slot, upNext } from '@/utils/programme-index';
 
 /** Fewer than these are quicker to scroll past than to unfold. */
 const FOLD_FROM = 3;
-const TYPICAL_ROW = 110;
+const TYPICAL_ROW = 120;
+/** The header, the days and the chips. */
+const ABOVE_LIST = 150;
 
 function nothingFound({ programme, filter, narrow, found, searching }: Agenda): EmptyProps {
   if (programme.slots.length === 0)
@@ -101,7 +103,7 @@ export function AgendaList({ agenda, grouping, note }: Props): ReactNode {
       renderItem={renderRow}
       header={header}
       empty={nothingFound(agenda)}
-      initialNumToRender={Math.ceil(height / TYPICAL_ROW)}
+      initialNumToRender={Math.ceil((height - ABOVE_LIST) / TYPICAL_ROW)}
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardDismissMode="on-drag"
