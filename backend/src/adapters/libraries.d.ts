@@ -2,3 +2,7 @@
 declare module 'fs-native-extensions' {
   export function tryLock(descriptor: number): boolean;
 }
+
+declare module 'woff2sfnt-sfnt2woff' {
+  export function toSfnt(woff: Buffer): Buffer;
+}

@@ -1,13 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import type { Font } from 'fontkit';
+import { shapingFont } from './shape';
 
 const require = createRequire(import.meta.url);
 
-/** In order of preference. The Chinese font also holds the Japanese scripts. */
-const FAMILIES = ['', '-arabic', '-hebrew', '-thai', '-armenian', '-georgian', '-bengali', '-tamil', '-sc', '-kr'].map(
-  (script) => `noto-sans${script}`,
-);
+const SCRIPTS = [
+  ...['arabic', 'hebrew', 'thaana', 'armenian', 'georgian', 'ethiopic', 'thai', 'lao', 'khmer', 'myanmar'],
+  ...['bengali', 'gujarati', 'gurmukhi', 'oriya', 'tamil', 'telugu', 'kannada', 'malayalam', 'sinhala', 'sc', 'kr'],
+];
+
+/** In order of preference. Noto Sans itself holds Devanagari, and the Chinese font also the Japanese scripts. */
+const FAMILIES = ['noto-sans', ...SCRIPTS.map((script) => `noto-sans-${script}`), 'noto-serif-tibetan'];
 
 /** Fontsource cuts each font into small files by code point, so a name costs a few kilobytes and not a whole font. */
 export class Face {
@@ -29,7 +33,7 @@ export class Face {
   font(bold: boolean): Font {
     const font =
       this.#fonts.get(bold) ??
-      (create(readFileSync(require.resolve(`${this.#path}-${bold ? 700 : 400}-normal.woff`))) as Font);
+      shapingFont(readFileSync(require.resolve(`${this.#path}-${bold ? 700 : 400}-normal.woff`)));
     this.#fonts.set(bold, font);
     return font;
   }

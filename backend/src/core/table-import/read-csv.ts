@@ -1,4 +1,5 @@
 import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse/sync';
 import { cleanCell, type Grid, type Reading, tooManyRows, TOP_ROWS, unreadable } from './grid';
 
@@ -13,10 +14,13 @@ const FORMULA_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
 const NOT_UTF8 =
   'The file is not UTF-8 text, so its accented letters cannot be read safely. In Excel, save it as "CSV UTF-8" or as a workbook (.xlsx).';
 
-/** An upload as text, or a refusal that says how to save it. */
+/**
+ * An upload as text, or a refusal that says how to save it. Excel's plain CSV does not say which code page it is in,
+ * and the same byte is ñ in Spain and ń in Poland, so it is refused and not guessed at.
+ */
 export function decodeText(bytes: Buffer): string {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    const text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
     if (!text.includes('\0')) return text;
   } catch {
     // Refused below.

@@ -52,9 +52,15 @@ test('a mapping names columns by header or position, and a wrong one is refused'
   expect((await read(file, { dryRun: true })).layout.columns).toHaveLength(2);
 });
 
+test('Excel\'s "Unicode Text" is read, in either byte order', async () => {
+  const text = '\ufeffName\tE-mail\r\nJosé 李雷\tj@x.es\r\n';
+  for (const bytes of [Buffer.from(text, 'utf16le'), Buffer.from(text, 'utf16le').swap16()])
+    expect((await read(bytes)).rows).toMatchObject([{ cells: { name: 'José 李雷', email: 'j@x.es' } }]);
+});
+
 test('what cannot be read safely is refused with its cause', async () => {
   await expect(read(Buffer.from('Nombre;E-mail\nJosé;j@x.es', 'latin1'))).rejects.toThrow('not UTF-8');
-  await expect(read(Buffer.from('\ufeffName\tE-mail', 'utf16le'))).rejects.toThrow('not UTF-8');
+  await expect(read(Buffer.from('Name\tE-mail', 'utf16le'))).rejects.toThrow('not UTF-8');
   await expect(read('Name,E-mail\nAna,a@x.es\n"Ben,b@x.es\n')).rejects.toThrow('Row 3 opens a quotation mark');
   await expect(read(`E-mail\n${'a@x.es\n'.repeat(20_001)}`)).rejects.toThrow('more than 20,000 rows');
   expect((await read('E-mail,Name\na@x.es,Díaz, Ana')).problems).toMatchObject([{ row: 2 }]);

@@ -28,6 +28,39 @@ test.each([
   expect(await drawn(name, { bold: true })).toBe(name);
 });
 
+test.each([
+  'শ্রীকান্ত',
+  'કીર્તિ',
+  'ਹਰਪ੍ਰੀਤ',
+  'ଶ୍ରୀକାନ୍ତ',
+  'கோபால்',
+  'లక్ష్మి',
+  'ಕೃಷ್ಣಮೂರ್ತಿ',
+  'ശ്രീകൃഷ്ണൻ',
+  'වික්\u200dරමසිංහ',
+  'ገብረሥላሴ',
+  'ចន្ទ្រា',
+  'ຄຳແກ້ວ',
+  'ကျော်စွာ',
+  'މުޙައްމަދު',
+  'བསྟན་འཛིན',
+])('%s is shaped whole by one font that has all its glyphs', (name) => {
+  const runs = runsOf(name);
+  expect(runs.map(({ text }) => text)).toEqual([name]);
+  for (const bold of [false, true])
+    expect(
+      runs[0]!.face
+        .font(bold)
+        .layout(name)
+        .glyphs.map(({ id }) => id),
+    ).not.toContain(0);
+});
+
+test('a Bengali reph follows the letter that it stands on', () => {
+  const { glyphs } = runsOf('পূর্ব')[0]!.face.font(false).layout('পূর্ব');
+  expect(glyphs.map(({ codePoints }) => String.fromCodePoint(...codePoints))).toEqual(['প', 'ূ', 'ব', 'র্']);
+});
+
 test('Arabic letters are joined', () => {
   const [run, ...others] = runsOf('محمد');
   const font = run!.face.font(false);

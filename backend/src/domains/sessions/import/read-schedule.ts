@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { XMLParser } from 'fast-xml-parser';
 import { invalid, type Refusal } from '../../../core/refusal';
 import { decodeText } from '../../../core/table-import';
@@ -105,7 +106,7 @@ const joined = (...parts: unknown[]): string =>
 
 /** Whether an upload is XML or JSON, by its first character after any byte-order mark. */
 export function isSchedule(bytes: Buffer): boolean {
-  return /^\s*(<|\{|\[\s*\{)/.test(bytes.toString('utf8', 0, 200));
+  return /^\s*(<|\{|\[\s*\{)/.test(legacyHookDecode(bytes.subarray(0, 200)));
 }
 
 export async function readSchedule(bytes: Buffer, eventZone: string): Promise<ProgrammeFile> {
