@@ -42,7 +42,8 @@ export async function keepAddress(context: Context, user: UserRow, email: string
   const waiting = holder?.authSubject === null ? holder : undefined;
   if (waiting) {
     await moveLinks(context, waiting.id, user.id);
-    await erasePerson(context, waiting);
+    // The address lives on with this person, so what is kept under it must stay.
+    await erasePerson(context, { ...waiting, heldEmail: null });
   } else if (holder) {
     await db.update(users).set({ heldEmail: null }).where(eq(users.id, holder.id));
   }

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ImportChange, ImportProblem, RegistrationType } from '@event-companion/contract';
-import { links } from '@event-companion/contract/shared/links';
 import { TYPE_LABELS } from '@event-companion/contract/shared/registration-types';
 import { and, desc, eq } from 'drizzle-orm';
 import { inBatches, isAnyOf } from '../../core/columns';
@@ -11,7 +10,6 @@ import { correctPeople, ensurePeople, type NamedPerson } from '../accounts/publi
 import { users } from '../accounts/tables';
 import { lockEvent, placesLeft } from '../events/public';
 import type { EventRow } from '../events/tables';
-import { notify } from '../notifications/public';
 import {
   addRegistrations,
   announceAttendees,
@@ -19,6 +17,7 @@ import {
   isActive,
   registrationClosed,
   registrationType,
+  tellImported,
 } from '../registrations/public';
 import { registrations } from '../registrations/tables';
 import { ATTENDEE_FIELDS, type ListedPerson, readPerson } from './import-rows';
@@ -141,15 +140,10 @@ async function applyPlan(context: Context, event: EventRow, { newcomers, correct
   });
   await addRegistrations(context, event.id, added);
   announceAttendees(context, event.id);
-  if (event.status !== 'published' || event.endsAt <= context.now) return;
-  await notify(
+  await tellImported(
     context,
+    event,
     added.map(({ userId }) => userId),
-    {
-      title: `You are registered for ${event.title}`,
-      body: 'An organizer registered you. Your credential is ready.',
-      target: links.credential(event.id),
-    },
   );
 }
 

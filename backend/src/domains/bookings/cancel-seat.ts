@@ -4,8 +4,9 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { notFound } from '../../core/refusal';
 import { lockSeating, sessionRows } from './locks';
+import { afterSeatsFreed } from './move-up';
 import { checkCancellable } from './reserve-seat';
-import { freeSeats, moveUp } from './seats';
+import { freeSeats } from './seats';
 import { type BookingRow, bookings } from './tables';
 
 export async function readBooking({ db }: Context, id: string): Promise<BookingRow> {
@@ -21,6 +22,6 @@ export async function cancelSeat(request: Request<'DELETE /bookings/:id'>): Prom
   const seating = await lockSeating(request, eventId, userId, [sessionId]);
   checkCancellable(request, await readBooking(request, id), only(await sessionRows(request, [sessionId])));
   await freeSeats(request, eventId, userId, [id]);
-  await moveUp(request, seating.event, seating.sessionIds);
+  await afterSeatsFreed(request, seating);
   return {};
 }

@@ -1,5 +1,5 @@
 import type { Clash } from '@event-companion/contract';
-import { and, eq, gt, lt, ne, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/database';
 import { conflict, type Refusal } from '../../core/refusal';
@@ -36,7 +36,7 @@ const overlapping = prepared('overlapping_commitments', (db) => {
     gt(endsAt, sql`${sql.placeholder('startsAt')}`),
     eq(sessions.cancelled, false),
     eq(sessions.isBreak, false),
-    ne(events.status, 'cancelled'),
+    eq(events.status, 'published'),
   );
   return db
     .select({

@@ -44,6 +44,7 @@ export async function lockPeople({ db, now }: Context, eventId: string, userIds:
 
 export interface Seating {
   event: EventRow;
+  userId: string;
   registration: RegistrationRow | undefined;
   sessionIds: string[];
 }
@@ -74,7 +75,15 @@ export async function lockSeating(
   const waiters = places.filter((place) => ids.has(place.sessionId)).map((place) => place.userId);
   const locked = await lockPeople(context, eventId, [userId, ...waiters]);
   await lockSessions(context, [...ids]);
-  return { event, registration: locked.find((row) => row.userId === userId), sessionIds: [...ids] };
+  return { event, userId, registration: locked.find((row) => row.userId === userId), sessionIds: [...ids] };
+}
+
+/** Call in place of `lockEvent` before locking sessions in order to change them: it also locks everyone who waits. */
+export async function lockProgramme(context: Context, eventId: string): Promise<EventRow> {
+  const event = await lockEvent(context, eventId);
+  const waiters = (await waitingAt(context, eventId)).map((place) => place.userId);
+  if (waiters.length > 0) await lockPeople(context, eventId, waiters);
+  return event;
 }
 
 const namedSessions = prepared('named_sessions', (db) =>

@@ -9,7 +9,8 @@ import { seatsLeft } from '../sessions/public';
 import type { SessionRow } from '../sessions/tables';
 import { clashRefusal, type Commitment, commitmentsDuring } from './clashes';
 import { lockPeople, lockSeating, sessionRows } from './locks';
-import { freeSeats, giveSeat, leaveLines, moveUp, whyNotBookable } from './seats';
+import { afterSeatsFreed } from './move-up';
+import { freeSeats, giveSeat, leaveLines, whyNotBookable } from './seats';
 import { type BookingRow, bookings } from './tables';
 
 export interface SeatRequest {
@@ -97,7 +98,7 @@ async function swapSeats(context: Context, request: SeatRequest): Promise<Seat> 
     replaced.map((booking) => booking.id),
   );
   const seat = await takeSeat(context, request);
-  await moveUp(context, seating.event, seating.sessionIds);
+  await afterSeatsFreed(context, seating);
   return seat;
 }
 

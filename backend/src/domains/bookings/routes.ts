@@ -10,7 +10,7 @@ import { holdsSeat } from './clashes';
 import { demandHandlers } from './demand';
 import { attendanceHandlers } from './mark-attendance';
 import { personalAgendas } from './personal-agenda';
-import { releaseFutureSeats } from './public';
+import { giveUpFutureSeats } from './public';
 import { reserveSeat } from './reserve-seat';
 import { posterHandlers } from './room-posters';
 import { bookings } from './tables';
@@ -28,7 +28,7 @@ const ownBookings = prepared('own_bookings', (db) =>
 
 export const bookingsDomain: Domain = {
   records: { bookings },
-  beforeAccountDeleted: (context, user) => releaseFutureSeats(context, user.id),
+  beforeAccountDeleted: (context, user) => giveUpFutureSeats(context, user.id),
   handlers: [
     handle('POST /sessions/:id/bookings', async (request) => {
       const { event, params, user, body } = request;

@@ -1,17 +1,11 @@
-import { dayAndTime } from '@event-companion/contract/shared/local-time';
-import { links } from '@event-companion/contract/shared/links';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/database';
 import { WaitingList } from '../../core/waiting-list';
-import { zoneOf } from '../../core/zones';
 import type { EventRow } from '../events/tables';
-import { notify } from '../notifications/public';
-import { announceSeats, releaseSeats, seatsLeft, takingSeat } from '../sessions/public';
+import { announceSeats, releaseSeats, takingSeat } from '../sessions/public';
 import type { SessionRow } from '../sessions/tables';
-import { commitmentsDuring } from './clashes';
-import { sessionRows } from './locks';
 import { type BookingRow, bookings, sessionWaitlist } from './tables';
 
 export const waitingList = new WaitingList(sessionWaitlist);
@@ -124,32 +118,4 @@ export async function leaveLines(
     eventId,
     left.map((place) => place.subjectId),
   );
-}
-
-/** Gives free seats to the people who wait for them. Someone with a clash is passed over and keeps their place. */
-export async function moveUp(context: Context, event: EventRow, sessionIds: string[]): Promise<void> {
-  for (const session of await sessionRows(context, sessionIds)) {
-    if (whyNotBookable(event, session) || context.now >= session.endsAt) continue;
-    const { admitted, affectedIds } = await waitingList.moveUp(
-      context,
-      session.id,
-      seatsLeft(session),
-      async ({ userId }) => {
-        const { own, clashes } = await commitmentsDuring(context, userId, session);
-        if (own) return 'dropped';
-        if (clashes.length > 0) return 'skipped';
-        return (await giveSeat(context, session, userId)) ? 'admitted' : 'skipped';
-      },
-    );
-    markAgendasStale(context, event.id, affectedIds);
-    await notify(
-      context,
-      admitted.map((place) => place.userId),
-      {
-        title: 'You have a seat',
-        body: `A seat came free in ${session.title} (${dayAndTime(session.startsAt, zoneOf(event))}), and it is yours.`,
-        target: links.session(session.id),
-      },
-    );
-  }
 }

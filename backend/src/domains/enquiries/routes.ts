@@ -71,7 +71,9 @@ async function wipeContactDetails({ db }: Context, user: UserRow): Promise<void>
   await db
     .update(enquiries)
     .set({ contactName: '', email: '', phone: null, message: '', fingerprint: null })
-    .where(or(eq(enquiries.userId, user.id), eq(enquiries.email, user.email)));
+    .where(
+      or(eq(enquiries.userId, user.id), user.heldEmail === null ? undefined : eq(enquiries.email, user.heldEmail)),
+    );
 }
 
 export const enquiriesDomain: Domain = {

@@ -5,8 +5,9 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { conflict, invalid } from '../../core/refusal';
 import { checkedZone, toInstant, zoneOf } from '../../core/zones';
+import { reconsiderPassedOver } from '../bookings/public';
 import { notify, registrantIds } from '../notifications/public';
-import { admitWaiting, tellWaitingOfCancellation } from '../registrations/public';
+import { admitWaiting, tellImported, tellWaitingOfCancellation } from '../registrations/public';
 import { lockEvent, presentEvent } from './public';
 import { type EventRow, events } from './tables';
 
@@ -29,6 +30,7 @@ function scheduleFrom(input: { startsAt: string | Date; endsAt: string | Date; t
 
 /** What registrants need to hear about a change, if anything. */
 function newsOf(before: EventRow, after: EventRow): { title: string; body: string } | undefined {
+  if (before.status === 'draft') return undefined;
   const when = timeSpan(after, zoneOf(after));
   if (after.status === 'cancelled') {
     return before.status === 'cancelled'
@@ -77,7 +79,9 @@ export async function changeEvent(request: Request<'PATCH /events/:id'>): Promis
 
   const registrants = await registrantIds(request, params.id);
   if (news) await notify(request, registrants, { ...news, target: links.event(params.id) });
+  if (before.status === 'draft') await tellImported(request, after, registrants);
   if (after.status === 'cancelled' && before.status !== 'cancelled') await tellWaitingOfCancellation(request, after);
+  if (after.status !== before.status) await reconsiderPassedOver(request);
   const admitted = await admitWaiting(request, after);
   // Each credential carries its own copy of the event.
   request.markStale(registrants, '/me/registrations');

@@ -1,5 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { events } from '../events/tables';
 import { registrations } from '../registrations/tables';
 import { notifications } from './tables';
 
@@ -33,11 +34,12 @@ export function notify(context: Context, userIds: readonly string[], notice: Not
   );
 }
 
-/** Everyone whose registration for the event is not cancelled. */
+/** Everyone whose registration for the event is not cancelled. People imported into a draft hear nothing of it. */
 export async function registrantIds({ db }: Context, eventId: string): Promise<string[]> {
   const rows = await db
     .select({ userId: registrations.userId })
     .from(registrations)
-    .where(and(eq(registrations.eventId, eventId), ne(registrations.status, 'cancelled')));
+    .innerJoin(events, eq(events.id, registrations.eventId))
+    .where(and(ne(events.status, 'draft'), eq(registrations.eventId, eventId), ne(registrations.status, 'cancelled')));
   return rows.flatMap((row) => row.userId ?? []);
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import { conflict } from '../../core/refusal';
 import type { UserRow } from '../accounts/tables';
-import { releaseSeats } from '../bookings/public';
+import { giveUpSeats } from '../bookings/public';
 import { countPlaces, lockEvent } from '../events/public';
 import { type EventRow, events } from '../events/tables';
 import { notify } from '../notifications/public';
@@ -24,7 +24,7 @@ async function freePlace(context: Context, event: EventRow, { id, userId }: Regi
   await admitWaiting(context, { ...event, placesTaken: event.placesTaken - 1 });
   announceAttendees(context, event.id);
   if (!userId) return;
-  await releaseSeats(context, event.id, userId);
+  await giveUpSeats(context, event.id, userId);
   context.markStale([userId], '/me/registrations');
 }
 

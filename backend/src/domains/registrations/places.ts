@@ -1,4 +1,5 @@
 import type { RegistrationType } from '@event-companion/contract';
+import { links } from '@event-companion/contract/shared/links';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
@@ -7,6 +8,7 @@ import { newShortCode } from '../../core/signing';
 import { WaitingList } from '../../core/waiting-list';
 import { countPlaces, lockEvent, placesLeft, statusAt } from '../events/public';
 import type { EventRow } from '../events/tables';
+import { notify } from '../notifications/public';
 import { findRegistration } from './look-up';
 import { eventWaitlist, type RegistrationRow, registrations } from './tables';
 
@@ -95,6 +97,16 @@ export async function registerOnBehalf(
   const registration = await findRegistration(context, eventId, userId);
   if (!registration) throw new Error('The new registration was not found.');
   return { registration, isNew: true, overCapacity: isFull };
+}
+
+/** Tells people whom an organizer registered, once the event is open. */
+export async function tellImported(context: Context, event: EventRow, userIds: string[]): Promise<void> {
+  if (!isOpen(event, context.now)) return;
+  await notify(context, userIds, {
+    title: `You are registered for ${event.title}`,
+    body: 'An organizer registered you. Your credential is ready.',
+    target: links.credential(event.id),
+  });
 }
 
 /** Sets registrations' types. A null type follows the person's links to the event again. */

@@ -4,8 +4,8 @@ export {
   addRegistrations,
   announceAttendees,
   chooseTypes,
-  eventFull,
   registerOnBehalf,
   registrationClosed,
+  tellImported,
 } from './places';
 export { admitWaiting, tellWaitingOfCancellation } from './waiting';

@@ -1,15 +1,18 @@
 import { links } from '@event-companion/contract/shared/links';
 import { clockRange, dayLabel, type EventZone, localDay } from '@event-companion/contract/shared/local-time';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { zoneOf } from '../../core/zones';
 import { bookings } from '../bookings/tables';
-import type { EventRow } from '../events/tables';
+import { type EventRow, events } from '../events/tables';
 import { type Notice, notifyEach, registrantIds } from '../notifications/public';
 import { speakers } from '../speakers/tables';
-import { type SessionRow, sessionSpeakers } from './tables';
+import { type SessionRow, sessions, sessionSpeakers } from './tables';
 
-export type Slot = Pick<SessionRow, 'id' | 'title' | 'room' | 'startsAt' | 'endsAt' | 'isBreak' | 'cancelled'>;
+export type Slot = Pick<
+  SessionRow,
+  'id' | 'eventId' | 'title' | 'room' | 'startsAt' | 'endsAt' | 'isBreak' | 'cancelled'
+>;
 
 export interface Change {
   before: Slot;
@@ -43,14 +46,26 @@ interface Effect {
   newClash?: [Slot, Slot];
 }
 
+/** The sessions of other events during which one of these would now be on. */
+function slotsElsewhere({ db }: Context, changes: Change[]): Promise<Slot[]> {
+  const from = new Date(Math.min(...changes.map(({ after }) => +after.startsAt)));
+  const until = new Date(Math.max(...changes.map(({ after }) => +after.endsAt)));
+  const { id, eventId, title, room, startsAt, endsAt, isBreak, cancelled } = sessions;
+  const ownEvent = changes[0]?.after.eventId ?? '';
+  return db
+    .select({ id, eventId, title, room, startsAt, endsAt, isBreak, cancelled })
+    .from(sessions)
+    .innerJoin(events, eq(events.id, eventId))
+    .where(and(ne(eventId, ownEvent), eq(events.status, 'published'), lt(startsAt, until), gt(endsAt, from)));
+}
+
 /** What changes do to each person who holds a changed session, by user id. `programme` is the event's sessions. */
-export async function effectsOf({ db }: Context, programme: Slot[], changes: Change[]): Promise<Map<string, Effect>> {
+export async function effectsOf(context: Context, programme: Slot[], changes: Change[]): Promise<Map<string, Effect>> {
+  if (changes.length === 0) return new Map();
+  const slots = [...programme, ...(await slotsElsewhere(context, changes))];
   const changed = new Map(changes.map((change) => [change.after.id, change]));
-  const all = new Map([
-    ...programme.map((slot): [string, Change] => [slot.id, { before: slot, after: slot }]),
-    ...changed,
-  ]);
-  const { rows } = await db.execute<{ userId: string; held: string[] }>(sql`
+  const all = new Map([...slots.map((slot): [string, Change] => [slot.id, { before: slot, after: slot }]), ...changed]);
+  const { rows } = await context.db.execute<{ userId: string; held: string[] }>(sql`
     select user_id as "userId", json_agg(distinct session_id) as held from (
       select user_id, session_id from ${bookings} where status <> 'cancelled'
       union all select s.user_id, link.session_id from ${sessionSpeakers} link join ${speakers} s on s.id = link.speaker_id

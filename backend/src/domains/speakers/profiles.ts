@@ -7,6 +7,7 @@ import { wholeList } from '../../core/paging';
 import { forbidden, invalid, notFound } from '../../core/refusal';
 import { ensurePerson } from '../accounts/public';
 import { type UserRow, users } from '../accounts/tables';
+import { reconsiderPassedOver } from '../bookings/public';
 import type { EventRow } from '../events/tables';
 import { removeUnusedMedia } from '../media/public';
 import { readSessions, reviseProgramme } from '../sessions/public';
@@ -74,7 +75,7 @@ async function linkedPerson(request: Edit, speaker: { id?: string; name: string 
 }
 
 /** A link decides a person's console and registration type. */
-export function announceLinks(context: Context, userIds: (string | null | undefined)[]): void {
+function announceLinks(context: Context, userIds: (string | null | undefined)[]): void {
   context.markStale(
     userIds.flatMap((userId) => userId ?? []),
     '/me',
@@ -106,7 +107,10 @@ export async function changeSpeaker(request: Request<'PATCH /speakers/:id'>): Pr
   const userId = await linkedPerson(request, { id: before.id, name: name ?? before.name });
   const bioEdited = before.bioEdited || (bio !== undefined && bio !== before.bio);
   await db.update(speakers).set({ name, bio, photoUrl, socials, userId, bioEdited }).where(eq(speakers.id, params.id));
-  if (changesIdentity) announceLinks(request, [before.userId, userId]);
+  if (changesIdentity) {
+    announceLinks(request, [before.userId, userId]);
+    await reconsiderPassedOver(request);
+  }
   request.markStale(`event:${event.id}`, `/speakers/${params.id}`, `/events/${event.id}/speakers`);
   return presentSpeaker(request, params.id);
 }
@@ -118,6 +122,7 @@ export async function deleteSpeaker(request: Request<'DELETE /speakers/:id'>): P
     request,
     gone.map((speaker) => speaker.userId),
   );
+  await reconsiderPassedOver(request);
   return {};
 }
 

@@ -70,7 +70,9 @@ export async function askQuestion(
   await notifyEach(
     request,
     (await announceQuestions(request, session.id)).flatMap(({ id: speakerId, userId }) =>
-      userId && userId !== user.id ? { ...notice, userId, target: links.speaker(speakerId) } : [],
+      userId && userId !== user.id && event.status !== 'draft'
+        ? { ...notice, userId, target: links.speaker(speakerId) }
+        : [],
     ),
   );
   return findQuestion(request, id);

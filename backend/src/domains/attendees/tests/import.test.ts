@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { hasPostgres, serverForFile } from '../../../../testing';
 import type { CallInput } from '../../../../testing/person';
+import { inbox, Scene } from '../../sessions/tests/scene';
 
 const server = serverForFile();
 const IMPORT = 'POST /events/:id/registrations/import';
@@ -143,4 +144,19 @@ test.runIf(hasPostgres)('imports at the same moment never pass the capacity', as
   const answers = await Promise.all(['a', 'a', 'b', 'c', 'd'].map((name) => send(fileOf(name))));
   expect(answers.reduce((sum, { body }) => sum + body.added, 0)).toBe(30);
   expect(await list()).toHaveLength(30);
+});
+
+test('people imported into a draft hear nothing of it until it is published', async () => {
+  const draft = await Scene.open(server, { status: 'draft', title: 'Summit' });
+  const { params } = draft;
+  const ana = await server.signIn();
+  const talk = await draft.add('Talk', '10:00', '11:00');
+  const file = { name: 'people.csv', content: `E-mail\n${ana.email}` };
+  await server.organizer.ok('POST /events/:id/registrations/import', { params, file });
+  await draft.change(talk, { room: 'Cellar' });
+  await server.organizer.ok('PATCH /events/:id', { params, body: { venue: 'A secret place' } });
+  expect(await inbox(ana)).toEqual([]);
+
+  await server.organizer.ok('PATCH /events/:id', { params, body: { status: 'published', venue: 'Town hall' } });
+  expect(await inbox(ana)).toMatchObject([{ title: 'You are registered for Summit' }]);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../../testing';
+import type { Person } from '../../../../testing/person';
 import { inbox, Scene } from '../../sessions/tests/scene';
 import { agendaOf, bookingOf, cancel, entriesOf, reserve, wait } from './seats';
 
@@ -56,6 +57,69 @@ test('sessions of two events clash by their instants, whatever their zones', asy
     clashes: [{ title: 'Madrid', replaceable: null }],
   });
   expect((await reserve(ana, await lisbon.add('Later', '10:00', '11:00'))).status).toBe(201);
+});
+
+type Elsewhere = { ana: Person; other: Scene; held: { id: string } };
+test.each<[string, (elsewhere: Elsewhere) => Promise<unknown>]>([
+  ['they give that seat up', async ({ ana, held }) => cancel(ana, await bookingOf(ana, held))],
+  [
+    'they cancel that registration',
+    async ({ ana, other }) => ana.ok('DELETE /registrations/:id', { params: { id: (await ana.register(other)).id } }),
+  ],
+  ['that session is cancelled', ({ other, held }) => other.change(held, { cancelled: true })],
+  [
+    'that event is cancelled',
+    ({ other }) => server.organizer.ok('PATCH /events/:id', { params: other.params, body: { status: 'cancelled' } }),
+  ],
+])('someone passed over for a seat at another event moves up when %s', async (_, endClash) => {
+  const [scene, other] = [await Scene.open(server), await Scene.open(server)];
+  const [wanted, held] = [
+    await scene.add('Wanted', '10:00', '11:00', { seats: 1 }),
+    await other.add('Held', '10:30', '11:30'),
+  ];
+  const [ben, ana] = [await scene.holder(wanted), await other.holder(held)];
+  await ana.register(scene);
+  await wait(ana, wanted);
+  await cancel(ben, await bookingOf(ben, wanted));
+  expect(await agendaOf(ana)).toContain('Wanted: waiting 1');
+
+  await endClash({ ana, other, held });
+  await expect.poll(() => agendaOf(ana), { timeout: 15_000 }).toContain('Wanted: reserved');
+  expect((await inbox(ana)).map(({ title }) => title)).toContain('You have a seat');
+});
+
+test('a seat given up while the event was cancelled goes to the line once it is back on', async () => {
+  const scene = await Scene.open(server);
+  const talk = await scene.add('Talk', '10:00', '11:00', { seats: 1 });
+  const [ben, ana] = [await scene.holder(talk), await scene.holder()];
+  await wait(ana, talk);
+  await server.organizer.ok('PATCH /events/:id', { params: scene.params, body: { status: 'cancelled' } });
+  await cancel(ben, await bookingOf(ben, talk));
+  await server.organizer.ok('PATCH /events/:id', { params: scene.params, body: { status: 'published' } });
+  await expect.poll(() => agendaOf(ana), { timeout: 15_000 }).toEqual(['Talk: reserved']);
+});
+
+test('moving a session onto a seat at another event is counted first, and its holder is told', async () => {
+  const [scene, other] = [await Scene.open(server), await Scene.open(server)];
+  const talk = await scene.add('Talk', '09:00', '10:00');
+  const ana = await scene.holder(talk);
+  await ana.register(other);
+  await reserve(ana, await other.add('Elsewhere', '11:00', '12:00'));
+  const body = { startsAt: '2027-03-18T11:30', endsAt: '2027-03-18T12:30' };
+  expect(await server.organizer.ok('POST /sessions/:id/check', { params: { id: talk.id }, body })).toMatchObject({
+    newlyClashing: 1,
+  });
+  await scene.change(talk, body);
+  expect((await inbox(ana))[0]?.body).toContain('“Talk” now clashes with “Elsewhere”');
+});
+
+test('a talk in a draft event clashes with nothing, so its title stays unseen', async () => {
+  const [scene, draft] = [await Scene.open(server), await Scene.open(server, { status: 'draft' })];
+  const mei = await scene.holder();
+  const body = { name: 'Mei Tanaka', email: mei.email };
+  const speaker = await server.organizer.ok('POST /events/:id/speakers', { params: draft.params, body });
+  await draft.add('Secret', '10:00', '11:00', { speakerIds: [speaker.id] });
+  expect((await reserve(mei, await scene.add('Talk', '10:00', '11:00'))).status).toBe(201);
 });
 
 test("a speaker's own session is in their agenda, takes no seat and counts for clashes", async () => {

@@ -91,7 +91,7 @@ async function run(request: ImportRequest, file: ProgrammeFile, apply: boolean):
   const zone = zoneOf(event);
   const changes = (await mapInTurns(steps, (step) => changeOf(step, zone, speakers.revised))).flat();
   const count = (kind: string): number => changes.filter((change) => change.kind === kind).length;
-  const effects = news.length > 0 ? [...(await effectsOf(request, programme, news)).values()] : [];
+  const effects = [...(await effectsOf(request, programme, news)).values()];
   return {
     added: count('added'),
     updated: count('updated'),

@@ -4,6 +4,7 @@ import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJW
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { freePort } from '../../../../testing/free-port';
 import { CLIENT, FIRST_ORGANIZER, followToApp, LiveChapter } from '../../../../testing/google-provider';
+import { Person } from '../../../../testing/person';
 import { googleVerifier } from '../../../adapters/google-verifier';
 
 const chapter = new LiveChapter();
@@ -50,6 +51,30 @@ test('someone who signed in before the settings named them still becomes the fir
   expect((await signIn(await newIdToken())).body.user.role).toBe('attendee');
   chapter.account.email = FIRST_ORGANIZER.toUpperCase();
   expect((await signIn(await newIdToken())).body.user.role).toBe('organizer');
+});
+
+async function arrive(sub: string, email: string) {
+  chapter.account = { ...chapter.account, sub, email };
+  const { token, user } = (await signIn(await newIdToken())).body;
+  return new Person(server, token, user);
+}
+
+test('someone whose address changes keeps their account, and gains what waited under the new one', async () => {
+  const [organizer, nora] = [await arrive('olivia', FIRST_ORGANIZER), await arrive('nora', 'nora@old.example')];
+  const event = await Object.assign(server, { organizer }).createEvent();
+  const body = { eventId: event.id, company: 'Nordvek', contactName: 'Nora', email: 'nora@new.example', message: 'Hi' };
+  const params = { id: (await nora.ok('POST /enquiries', { body })).id };
+  await organizer.ok('POST /enquiries/:id/sponsor', { params, body: { tier: 'gold' } });
+
+  const moved = await arrive('nora', 'nora@new.example');
+  expect(await moved.ok('GET /me')).toMatchObject({ id: nora.id, duties: [{ subjectName: 'Nordvek' }] });
+  expect(await organizer.ok('GET /enquiries/:id', { params })).toMatchObject(body);
+});
+
+test('someone who is given an earlier address gets nothing of its last holder', async () => {
+  const [first, second] = [await arrive('first', 'desk@example.org'), await arrive('second', 'desk@example.org')];
+  expect(second.id).not.toBe(first.id);
+  expect((await first.ok('GET /me')).id).toBe(first.id);
 });
 
 test('an attempt left for more than 20 minutes is refused', async () => {

@@ -1,7 +1,5 @@
-import { inArray } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../../testing';
-import { users } from '../../accounts/tables';
 import { inbox, Scene } from '../../sessions/tests/scene';
 
 const server = serverForFile();
@@ -67,12 +65,13 @@ test('a flood of questions is refused', async () => {
   expect(answers.filter(({ status }) => status === 429)).toHaveLength(1);
 });
 
-test("deleted accounts leave the question anonymous and the speaker's page unlinked", async () => {
+test('deleted accounts leave the question anonymous, and the session without its speaker', async () => {
   const { ana, asker, profile, session } = await stage('ana4@example.org');
   await asker.ok('POST /sessions/:id/questions', { ...session, body: { text: 'Why?' } });
-  await server.database.db.delete(users).where(inArray(users.id, [ana.id, asker.id]));
+  for (const person of [ana, asker]) await person.ok('DELETE /me');
   expect((await server.organizer.ok('GET /sessions/:id/questions', session)).items).toMatchObject([
     { text: 'Why?', askerName: null },
   ]);
-  expect(await server.organizer.ok('GET /speakers/:id', profile)).toMatchObject({ userId: null, email: null });
+  expect((await server.organizer.call('GET /speakers/:id', profile)).status).toBe(404);
+  expect(await server.organizer.ok('GET /sessions/:id', session)).toMatchObject({ title: 'Keynote', speakers: [] });
 });
