@@ -19,5 +19,6 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
+  maxWorkers: 2,
   testTimeout: 120_000,
 };
