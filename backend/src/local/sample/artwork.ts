@@ -121,7 +121,7 @@ export function uploadLogo(by: Member, name: string, { mark, ink, stacked }: Log
   const scale = 84 / font.unitsPerEm;
   let advance = 0;
   const letters = font.layout(name).glyphs.map((glyph) => {
-    const outline = `<path transform="translate(${advance})" d="${glyph.path.toSVG()}"/>`;
+    const outline = `<path transform="translate(${advance})" d="${font.getGlyph(glyph.id).path.toSVG()}"/>`;
     advance += glyph.advanceWidth;
     return outline;
   });
