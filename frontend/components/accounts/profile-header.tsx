@@ -4,9 +4,10 @@ import { Avatar } from '@/components/ui/avatar';
 import { Column } from '@/components/ui/layout';
 import { Heading, Text } from '@/components/ui/text';
 import { colors, radius } from '@/styles/tokens';
+import { dotted } from '@/utils/format';
 
 export function jobLine({ title, company }: { title?: string | null; company?: string | null }): string {
-  return [title, company].filter(Boolean).join(' · ');
+  return dotted(title, company);
 }
 
 /** A person's photo over the teal and coral bands, with their name. */

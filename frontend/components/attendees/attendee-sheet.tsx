@@ -14,6 +14,7 @@ import { useAttendeeChange, useStaff } from '@/hooks/use-attendees';
 import { routeUrl } from '@/services/api';
 import { openFile } from '@/services/files';
 import { toast } from '@/stores/toast';
+import { dotted } from '@/utils/format';
 
 interface Props {
   attendee: Attendee;
@@ -98,7 +99,7 @@ function Actions({ attendee, event, onClose, onCancel }: Props): ReactNode {
 export function AttendeeSheet(props: Props): ReactNode {
   const { attendee, event, onClose } = props;
   const { name, email, title, company, type, status, createdAt, checkedInAt, hasSignedIn } = attendee;
-  const work = [title, company].filter(Boolean).join(' · ');
+  const work = dotted(title, company);
   return (
     <Sheet title={name} onClose={onClose}>
       <Column gap="xs">

@@ -15,7 +15,7 @@ import type { Door } from '@/stores/door';
 import { colors, space } from '@/styles/tokens';
 import { countGuests } from '@/utils/door-list';
 import { clockOrDay } from '@/utils/door-verdicts';
-import { counted, formatCount, zoneNote } from '@/utils/format';
+import { counted, dotted, formatCount, zoneNote } from '@/utils/format';
 import { ScanRow } from './scan-row';
 import { SeenRows } from './seen-offline';
 
@@ -82,7 +82,7 @@ export function ListState({ event, door: { list, listIsSaved } }: Pick<Props, 'e
         </Text>
       </Row>
       <Text variant="secondary" centered>
-        {[event.title, zone].filter(Boolean).join(' · ')}
+        {dotted(event.title, zone)}
       </Text>
     </Column>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors, space } from '@/styles/tokens';
+import { dotted } from '@/utils/format';
 
 interface Props {
   title: string;
@@ -20,7 +21,7 @@ export function DoorRow({ title, facts, children }: Props): ReactNode {
           {title}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(...facts)}
         </Text>
       </Column>
       {children}

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useEnquiries } from '@/hooks/use-enquiries';
+import { dotted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import { EnquiryStatus, STATUSES } from './enquiry-status';
 
@@ -25,7 +26,7 @@ function EnquiryRow({ enquiry, event }: { enquiry: Enquiry; event: Event }): Rea
         </Column>
         <EnquiryStatus enquiry={enquiry} />
       </Row>
-      <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="secondary">{dotted(...facts)}</Text>
       {enquiry.message ? <Text numberOfLines={2}>{enquiry.message}</Text> : null}
     </Card>
   );

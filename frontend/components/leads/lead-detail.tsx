@@ -14,6 +14,7 @@ import { useEvent } from '@/hooks/use-events';
 import { useOpenFile } from '@/hooks/use-files';
 import { useLead, useQualifyLead } from '@/hooks/use-leads';
 import { routeUrl } from '@/services/api';
+import { dotted } from '@/utils/format';
 import { RATINGS } from './lead-row';
 import { ReachButtons } from './reach-buttons';
 import { ContactFields } from './share-sheet';
@@ -37,9 +38,7 @@ function LeadForm({ lead, eventId }: { lead: Lead; eventId: string }): ReactNode
     >
       <Column gap="sm">
         <ContactFields contact={lead} />
-        <Fact icon="time-outline">
-          {[LEAD_SOURCES[lead.source], event && dayAndTime(lead.createdAt, event)].filter(Boolean).join(' · ')}
-        </Fact>
+        <Fact icon="time-outline">{dotted(LEAD_SOURCES[lead.source], event && dayAndTime(lead.createdAt, event))}</Fact>
         <ReachButtons {...lead} />
         <Button
           look="soft"

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors, type Tone } from '@/styles/tokens';
+import { dotted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 
 export const RATINGS: { value: LeadRating | 'unrated'; label: string; tone: Tone }[] = [
@@ -30,7 +31,7 @@ export function LeadRow({ lead }: { lead: Lead }): ReactNode {
             {lead.name}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {[lead.company, lead.email].filter(Boolean).join(' · ')}
+            {dotted(lead.company, lead.email)}
           </Text>
           {lead.note ? (
             <Text variant="secondary" color={colors.text} numberOfLines={1}>

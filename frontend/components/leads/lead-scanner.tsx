@@ -8,13 +8,14 @@ import { Screen } from '@/components/shell/screen';
 import { Column } from '@/components/ui/layout';
 import { Heading, Text } from '@/components/ui/text';
 import { useAskToShare, useLeads, useRequestedLead } from '@/hooks/use-leads';
+import { dotted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import { type Verdict, wrongKind } from '@/utils/verdict';
 import { LeadRow } from './lead-row';
 
 const LATEST_SHOWN = 3;
 
-const whoIs = (lead: Lead): string => [lead.name, lead.company].filter(Boolean).join(' · ');
+const whoIs = (lead: Lead): string => dotted(lead.name, lead.company);
 
 function verdictOf({ outcome, message: title, lead }: LeadScan): Verdict {
   if (lead) return { kind: 'repeat', title, detail: whoIs(lead), note: lead.note || undefined };

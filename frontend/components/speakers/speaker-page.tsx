@@ -15,7 +15,7 @@ import { useNow } from '@/hooks/use-now';
 import { useQuestions } from '@/hooks/use-speakers';
 import { openLink } from '@/services/open-link';
 import { toastProblem } from '@/stores/toast';
-import { zoneNote } from '@/utils/format';
+import { dotted, zoneNote } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import { AskQuestion } from './ask-question';
 import { QuestionList } from './question-list';
@@ -83,7 +83,7 @@ export function SpeakerPage({ speaker }: { speaker: Speaker }): ReactNode {
               key={session.id}
               icon={session.cancelled ? 'close-circle-outline' : 'time-outline'}
               title={session.title}
-              subtitle={session.cancelled ? 'Cancelled' : [when, session.room].filter(Boolean).join(' · ')}
+              subtitle={session.cancelled ? 'Cancelled' : dotted(when, session.room)}
               onPress={() => goTo(links.session(session.id))}
             />
           );

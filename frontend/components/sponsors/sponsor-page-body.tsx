@@ -19,6 +19,7 @@ import { openLink } from '@/services/open-link';
 import { countTouch } from '@/stores/sponsor-touches';
 import { toast, toastProblem } from '@/stores/toast';
 import { colors, radius, space } from '@/styles/tokens';
+import { dotted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import { SponsorLogo } from './sponsor-logo';
 
@@ -108,7 +109,7 @@ export function SponsorPageBody({ page, preview }: Props): ReactNode {
             key={session.id}
             icon="time-outline"
             title={session.title}
-            subtitle={[event && dayAndTime(session.startsAt, event), session.room].filter(Boolean).join(' · ')}
+            subtitle={dotted(event && dayAndTime(session.startsAt, event), session.room)}
             onPress={() => act(undefined, () => goTo(links.session(session.id)))}
           />
         ))}
