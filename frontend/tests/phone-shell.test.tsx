@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import { Profiler, type ReactNode, useState } from 'react';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { TextField } from '@/components/form/text-field';
 import { CrashGuard } from '@/components/shell/crash-guard';
@@ -10,9 +10,10 @@ import { OverlayHost } from '@/components/ui/overlay';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { loadLibrary } from '@/services/push/load-library';
+import { signIn } from '@/stores/account';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
-import { openApp, organizer } from './support/app';
+import { openApp, organizer, person } from './support/app';
 
 const onAndroid = Platform.OS === 'android';
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -116,4 +117,27 @@ test('Expo Go on Android never loads the notifications library', async () => {
   jest.mocked(isRunningInExpoGo).mockReturnValue(true);
   expect(await loadLibrary().then(Boolean, () => false)).toBe(!onAndroid);
   jest.mocked(isRunningInExpoGo).mockReturnValue(false);
+});
+
+describe('a link that waits for sign-in', () => {
+  const listening = jest.mocked(Linking.addEventListener);
+  const follow = (url: string) => act(async () => listening.mock.calls.forEach(([, listener]) => listener({ url })));
+  const title = (name: string | RegExp) => screen.findByRole('heading', { name });
+
+  test.each(['starts the app', 'comes while the app is open'])('opens over the tabs when it %s', async (when) => {
+    listening.mockClear();
+    const ana = await person('Ana Díaz');
+    await openApp(when === 'starts the app' ? '/certificates' : '/');
+    await screen.findByRole('button', { name: 'Attendee' });
+    if (when !== 'starts the app') await follow('eventcompanion://certificates');
+    await signIn(ana.email);
+    await title(/certificates/i);
+
+    await follow('eventcompanion://profile/blocked');
+    await title(/^Blocked/);
+    goBack();
+    await title(/certificates/i);
+    goBack();
+    await screen.findByRole('radio', { name: 'Upcoming' });
+  });
 });
