@@ -27,7 +27,7 @@ async function explainFailure(): Promise<never> {
 /** Downloads a file and hands it to the system's share sheet, from which it is viewed, saved or sent. */
 export async function openFile({ url, name, keepAs }: RemoteFile): Promise<void> {
   const folder = keepAs ? new Directory(folderIn(Paths.document), keepAs) : folderIn(Paths.cache);
-  const file = new File(folder, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
+  const file = new File(folder, name.replace(/[^\w.\u00c0-\uffff-]+/g, '-'));
   if (!(keepAs && file.exists)) {
     folder.create({ intermediates: true, idempotent: true });
     // Android can leave part of a file behind, which must never be taken for the whole.

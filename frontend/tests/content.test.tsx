@@ -80,6 +80,13 @@ test('files that download at the same time do not write over each other', async 
   expect(sharedFiles().map(([, content]) => content)).toEqual(['first', 'second']);
 });
 
+test('a share sheet that never answers, as after a cancel on iOS, leaves no button busy', async () => {
+  nativeFileSystem.downloadFileAsync.mockImplementationOnce(async (_, to) => (disk.set(to.uri, PIXEL), to.uri));
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => undefined));
+  await openFile({ url: 'any', name: 'Sesión 1/2.pdf' });
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/downloads/Sesi%C3%B3n-1-2.pdf');
+});
+
 test('a certificate is kept only when whole, then opens with no download, and goes at sign-out', async () => {
   const [event, olivia] = [await createEvent(), await organizer()];
   const ana = await attendee(event);
