@@ -15,7 +15,7 @@ export class Context {
   #transaction: { db: Db; afterCommit: (() => unknown)[] } | undefined;
 
   constructor(services: Services, { urgent = false } = {}) {
-    this.#ownDb = (urgent && services.database.urgentDb) || services.database.db;
+    this.#ownDb = urgent ? services.database.urgentDb : services.database.db;
     this.services = services;
     this.now = services.clock();
   }

@@ -9,8 +9,8 @@ export type Db = Omit<PgDatabase<RowsResult>, 'transaction'>;
 
 export interface Database {
   db: Db;
-  /** Connections that only urgent requests use, where the engine has more than one. */
-  urgentDb?: Db;
+  /** For urgent requests: connections of their own on PostgreSQL, and the front of the queue on the embedded engine. */
+  urgentDb: Db;
   /** Runs at READ COMMITTED. On the embedded engine, using the outer handle meanwhile would wait for ever. */
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
   close(): Promise<void>;

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { workspaceForFile } from '../../../testing/command';
+import { MOST_URGENT_IN_A_ROW } from '../../adapters/connection-queue';
 import { EMBEDDED_VERSION, openEmbedded, UPKEEP_INTERVAL_MS } from '../../adapters/embedded-database';
 import { Context } from '../../core/context';
 import type { Services } from '../../core/services';
@@ -58,6 +59,36 @@ test('work inside a transaction gets its handle, and other work waits outside it
   await expect(undone).rejects.toThrow('Changed my mind');
   await outside;
   expect(await valueOf('select array_agg(n) from notes')).toEqual([2]);
+});
+
+/** Writes numbers the way a request would, one statement after another. */
+async function note(numbers: number[], { urgent = false } = {}) {
+  const context = new Context({ database, clock: () => new Date() } as unknown as Services, { urgent });
+  for (const n of numbers) await context.db.execute(sql`insert into notes values (${n})`);
+}
+const takeNotes = async () =>
+  (await valueOf(
+    'with taken as (delete from notes returning n, ctid) select array_agg(n order by ctid) from taken',
+  )) as number[];
+
+test('an urgent request that arrives behind a queue waits only for the transaction under way', async () => {
+  await takeNotes();
+  let scan: Promise<void> | undefined;
+  const underWay = database.transaction(async (tx) => {
+    await tx.execute(sql`insert into notes values (1)`);
+    // Like a request from the network, it is not seen until the event loop has a turn.
+    setImmediate(() => (scan = note([101, 102, 103], { urgent: true })));
+    await tx.execute(sql`insert into notes values (2)`);
+  });
+  await Promise.all([underWay, note([3]), note([4])]);
+  await scan;
+  expect(await takeNotes()).toEqual([1, 2, 101, 102, 103, 3, 4]);
+});
+
+test('a flood of urgent requests still lets other work through', async () => {
+  const flood = Array.from({ length: 2 * MOST_URGENT_IN_A_ROW }, () => note([1], { urgent: true }));
+  await Promise.all([...flood, note([2])]);
+  expect((await takeNotes()).indexOf(2)).toBe(MOST_URGENT_IN_A_ROW);
 });
 
 test('a database of a newer release is refused, by its migrations or by its format on disk', async () => {
