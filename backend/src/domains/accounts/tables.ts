@@ -1,5 +1,5 @@
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, time } from '../../core/columns';
+import { primaryId, time, uploadIndex } from '../../core/columns';
 
 /** A person. One whom an organizer named by e-mail has no provider or subject until they sign in and claim the row. */
 export const users = pgTable(
@@ -28,7 +28,7 @@ export const users = pgTable(
     staffSearch: text().notNull(),
     createdAt: time().notNull(),
   },
-  (table) => [uniqueIndex('users_identity').on(table.authProvider, table.authSubject)],
+  (table) => [uniqueIndex('users_identity').on(table.authProvider, table.authSubject), uploadIndex(table.photoUrl)],
 );
 export type UserRow = typeof users.$inferSelect;
 

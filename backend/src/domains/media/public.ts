@@ -1,9 +1,10 @@
 import { PICTURE_WIDTHS } from '@event-companion/contract/shared/media';
 import { API_PREFIX } from '@event-companion/contract/shared/paths';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { invalid } from '../../core/refusal';
+import { usedAmong } from './references';
 import { type MediaRow, media } from './tables';
 
 export const urlOf = (name: string): string => `${API_PREFIX}/media/${name}`;
@@ -27,26 +28,6 @@ async function removeMedia(context: Context, names: string[]): Promise<void> {
       await Promise.all(files.map((file) => context.services.files.remove(file)));
     }
   });
-}
-
-/**
- * Which of these addresses a record refers to: in a text column whose name ends in `url`, or as the `url` of an item in
- * a JSON column. The columns come from the catalogue, so no table can be forgotten.
- */
-async function usedAmong({ db }: Context, urls: string[]): Promise<Set<string>> {
-  const { rows: places } = await db.execute<{ holder: string; field: string; json: boolean }>(sql`
-    select table_name::text as holder, column_name::text as field, data_type = 'jsonb' as json
-    from information_schema.columns
-    where table_schema = current_schema() and (data_type = 'jsonb' or (data_type = 'text' and column_name like '%url'))`);
-  const references = places.map(({ holder, field, json }) => {
-    const column = sql.identifier(field);
-    const url = json ? sql`jsonb_path_query(${column}, '$[*].url') #>> '{}'` : column;
-    return sql`select ${url} as url from ${sql.identifier(holder)}`;
-  });
-  const { rows } = await db.execute<{ url: string }>(sql`
-    select distinct url from (${sql.join(references, sql` union all `)}) as referred
-    where url in (select json_array_elements_text(${JSON.stringify(urls)}::text::json))`);
-  return new Set(rows.map(({ url }) => url));
 }
 
 /** Deletes those of these uploads that no record refers to any more. */

@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, time } from '../../core/columns';
+import { primaryId, time, uploadIndex } from '../../core/columns';
 import { events } from '../events/tables';
 
 export const newsPosts = pgTable(
@@ -13,6 +13,6 @@ export const newsPosts = pgTable(
     imageUrl: text(),
     publishedAt: time().notNull(),
   },
-  (table) => [index().on(table.eventId, table.publishedAt)],
+  (table) => [index().on(table.eventId, table.publishedAt), uploadIndex(table.imageUrl)],
 );
 export type NewsPostRow = typeof newsPosts.$inferSelect;

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, time } from '../../core/columns';
+import { primaryId, time, uploadIndex } from '../../core/columns';
 import { events } from '../events/tables';
 
 export const resources = pgTable(
@@ -16,6 +16,6 @@ export const resources = pgTable(
     fileName: text(),
     createdAt: time().notNull(),
   },
-  (table) => [index().on(table.eventId, table.createdAt)],
+  (table) => [index().on(table.eventId, table.createdAt), uploadIndex(table.url)],
 );
 export type ResourceRow = typeof resources.$inferSelect;

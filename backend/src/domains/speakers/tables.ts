@@ -1,5 +1,5 @@
 import { type AnyPgColumn, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, time } from '../../core/columns';
+import { primaryId, time, uploadIndex } from '../../core/columns';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
 import { sessions } from '../sessions/tables';
@@ -23,7 +23,7 @@ export const speakers = pgTable(
     /** Set once someone changes the bio in the app. Imports leave it alone from then on. */
     bioEdited: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.eventId), index().on(table.userId)],
+  (table) => [index().on(table.eventId), index().on(table.userId), uploadIndex(table.photoUrl)],
 );
 export type SpeakerRow = typeof speakers.$inferSelect;
 

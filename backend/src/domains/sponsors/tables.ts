@@ -1,7 +1,7 @@
 import type { Brochure, LogoLook } from '@event-companion/contract';
 import { TIERS } from '@event-companion/contract/shared/sponsorship';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId } from '../../core/columns';
+import { primaryId, uploadIndex } from '../../core/columns';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
 
@@ -25,7 +25,7 @@ export const sponsors = pgTable(
     description: text().notNull().default(''),
     links: jsonb().$type<string[]>().notNull().default([]),
   },
-  (table) => [index().on(table.eventId)],
+  (table) => [index().on(table.eventId), ...[table.logoUrl, table.bannerUrl, table.brochures].map(uploadIndex)],
 );
 export type SponsorRow = typeof sponsors.$inferSelect;
 
