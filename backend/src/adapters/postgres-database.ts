@@ -6,6 +6,8 @@ import { StartError } from '../core/start-error';
 import { checkBeforeMigrating, MIGRATIONS, type OpenOptions } from './migrations';
 
 const MIGRATION_LOCK = 4_270_001;
+/** PostgreSQL compiles any query that looks costly, anew each time, which takes longer than running a door list. */
+export const CONNECTION_SET_UP = 'set jit = off';
 const config = { casing: 'snake_case' } as const;
 
 async function migrateAlone(pool: pg.Pool, options: OpenOptions): Promise<void> {
@@ -31,6 +33,7 @@ function openPool(url: string, max: number): pg.Pool {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    onConnect: (client) => client.query(CONNECTION_SET_UP),
   });
   // A dropped connection fails the query that uses it, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => undefined);

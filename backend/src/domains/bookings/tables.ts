@@ -28,6 +28,9 @@ export const bookings = pgTable(
       .on(table.sessionId, table.userId)
       .where(sql`status <> 'cancelled'`),
     index().on(table.userId, table.eventId),
+    index('attended_bookings')
+      .on(table.eventId, table.userId)
+      .where(sql`status = 'attended'`),
   ],
 );
 export type BookingRow = typeof bookings.$inferSelect;

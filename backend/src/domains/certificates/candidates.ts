@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gte, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { matchesSearch, paging } from '../../core/paging';
@@ -16,7 +16,8 @@ export const sessionsAttended = sql<number>`(select count(*)::int from ${booking
 const checkedIn = eq(registrations.status, 'checked_in');
 
 export function qualifies(event: EventRow): SQL<boolean> {
-  return sql<boolean>`(${checkedIn} and ${sessionsAttended} >= ${event.certificateMinSessions})`;
+  const least = event.certificateMinSessions;
+  return sql<boolean>`(${and(checkedIn, least > 0 ? gte(sessionsAttended, least) : undefined)})`;
 }
 
 export const itsCertificate = and(
@@ -63,15 +64,16 @@ export async function summarise({
   event,
 }: Request<'GET /events/:id/certificates/summary'>): Promise<Result<'GET /events/:id/certificates/summary'>> {
   const countOf = (condition: SQL): SQL<number> => sql<number>`(count(*) filter (where ${condition}))::int`;
-  return only(
+  const { listed, issued, due } = only(
     await db
       .select({
+        listed: count(),
         issued: countOf(isNotNull(certificates.id)),
         due: countOf(sql`${certificates.id} is null and ${qualifies(event)}`),
-        tooFewSessions: countOf(sql`${certificates.id} is null and not ${qualifies(event)}`),
       })
       .from(registrations)
       .leftJoin(certificates, itsCertificate)
       .where(listedFor(event)),
   );
+  return { issued, due, tooFewSessions: listed - issued - due };
 }
