@@ -62,7 +62,7 @@ export async function buildApp(dependencies: Dependencies, options: AppOptions =
 
   app.setErrorHandler(handleError);
   if (logLevel === 'info') logRequests(app);
-  await addSecurityHeaders(app, dependencies.settings.publicUrl);
+  addSecurityHeaders(app, dependencies.settings.publicUrl);
   app.addHook('onRequest', (request, _reply, next) => {
     next(acceptsHost(request.headers.host) ? undefined : forbidden('This server does not answer to that name.'));
   });

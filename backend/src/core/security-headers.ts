@@ -1,13 +1,14 @@
-import fastifyHelmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 /** Nothing here upgrades requests to HTTPS, so the same policy serves `local --lan` over plain HTTP. */
-export async function addSecurityHeaders(app: FastifyInstance, publicUrl: string): Promise<void> {
+export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
   const isHttps = publicUrl.startsWith('https:');
-  await app.register(fastifyHelmet, {
+  // Built once: Fastify's plugin for Helmet works the policy out again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,4 +33,5 @@ export async function addSecurityHeaders(app: FastifyInstance, publicUrl: string
     originAgentCluster: isHttps,
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, next) => setHeaders(request.raw, reply.raw, () => next()));
 }

@@ -1,8 +1,10 @@
-import { and, eq, gt, inArray, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { lockEvent } from '../events/public';
 import { registrantIds } from '../notifications/public';
-import { sessions } from '../sessions/tables';
+import { sessions, sessionSpeakers } from '../sessions/tables';
+import { speakers } from '../speakers/tables';
+import { holdsSeat } from './clashes';
 import { lockPeople, lockSeating } from './locks';
 import { afterSeatsFreed, reconsiderPassedOver, settleLines } from './move-up';
 import { freeSeats, leaveLines, markAgendasStale, markRostersStale } from './seats';
@@ -60,13 +62,24 @@ export async function giveUpFutureSeats(context: Context, userId: string): Promi
   for (const { eventId } of concerned) await release(context, eventId, userId, isFuture);
 }
 
+/** Everyone who has this session on their personal agenda: with a seat, on its waiting list or as a speaker. */
+export async function peopleAt({ db }: Context, sessionId: string): Promise<string[]> {
+  const { rows } = await db.execute<{ userId: string | null }>(sql`
+    select user_id as "userId" from ${bookings} where session_id = ${sessionId} and ${holdsSeat}
+    union select user_id from ${sessionWaitlist} where subject_id = ${sessionId}
+    union select s.user_id from ${sessionSpeakers} link join ${speakers} s on s.id = link.speaker_id
+      where link.session_id = ${sessionId}`);
+  return rows.flatMap(({ userId }) => userId ?? []);
+}
+
 /**
  * Call once after changing an event's sessions in any way. The waiting lists of cancelled sessions are closed, the
- * others move up where seats grew or a clash ended, and personal agendas are read again.
+ * others move up where seats grew or a clash ended, and personal agendas are read again: those of `concerned`, or
+ * else of every registrant.
  */
-export async function afterSessionsChanged(context: Context, eventId: string): Promise<void> {
+export async function afterSessionsChanged(context: Context, eventId: string, concerned?: string[]): Promise<void> {
   await settleLines(context, eventId);
   await reconsiderPassedOver(context, ne(sessions.eventId, eventId));
   markRostersStale(context, eventId, []);
-  markAgendasStale(context, eventId, await registrantIds(context, eventId));
+  markAgendasStale(context, eventId, concerned ?? (await registrantIds(context, eventId)));
 }

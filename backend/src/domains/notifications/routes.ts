@@ -31,7 +31,7 @@ function inboxPage(db: Db, userId: UserId, cursor?: string) {
     .limit(limit);
 }
 
-// A notice to everybody makes every phone ask for these two.
+// A notice to everybody makes every phone ask for its inbox.
 const firstPage = prepared('inbox_first_page', (db) => inboxPage(db, sql.placeholder('userId')));
 const unreadCount = prepared('inbox_unread', (db) =>
   db
@@ -43,10 +43,10 @@ const unreadCount = prepared('inbox_unread', (db) =>
 async function listInbox({ db, query, user }: Request<'GET /notifications'>): Promise<Result<'GET /notifications'>> {
   const userId = user.id;
   const rows = await (query.cursor ? inboxPage(db, userId, query.cursor) : firstPage(db).execute({ userId }));
-  return {
-    ...inboxPaging().toPage(rows, (row) => [row.createdAt, row.id]),
-    ...only(await unreadCount(db).execute({ userId })),
-  };
+  const page = inboxPaging().toPage(rows, (row) => [row.createdAt, row.id]);
+  const isWholeInbox = !query.cursor && !page.nextCursor;
+  if (isWholeInbox) return { ...page, unread: rows.filter((row) => !row.readAt).length };
+  return { ...page, ...only(await unreadCount(db).execute({ userId })) };
 }
 
 async function markRead(context: Context, userId: string, which?: SQL): Promise<Record<string, never>> {

@@ -44,12 +44,23 @@ export async function releaseSeats(context: Context, eventId: string, sessionIds
   announceSeats(context, eventId, sessionIds);
 }
 
-/** Call before changing an event's sessions or speakers, and before any session lock. It outdates every cached copy. */
-export async function reviseProgramme(context: Context, eventId: string): Promise<void> {
+/**
+ * Call before changing an event's sessions or speakers, and before any session lock. It outdates every cached copy.
+ * With `sparing`, the caller sees to seat counts and personal agendas, so that a full hall does not read them for nothing.
+ */
+export async function reviseProgramme(context: Context, eventId: string, { sparing = false } = {}): Promise<void> {
   await context.db
     .insert(programmeVersions)
     .values({ eventId, version: 1 })
     .onConflictDoUpdate({ target: programmeVersions.eventId, set: { version: sql`${programmeVersions.version} + 1` } });
-  const paths = ['programme', 'seats', 'speakers', 'bookings/mine'].map((path) => `/events/${eventId}/${path}`);
-  context.markStale(`event:${eventId}`, ...paths, '/me/agenda', '/sessions/*', '/speakers/*');
+  const ofEvent = (path: string): string => `/events/${eventId}/${path}`;
+  const seating = sparing ? [] : [ofEvent('seats'), ofEvent('bookings/mine'), '/me/agenda'];
+  context.markStale(
+    `event:${eventId}`,
+    ofEvent('programme'),
+    ofEvent('speakers'),
+    '/sessions/*',
+    '/speakers/*',
+    ...seating,
+  );
 }

@@ -8,7 +8,7 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { conflict, invalid } from '../../core/refusal';
 import { toInstant, zoneOf } from '../../core/zones';
-import { afterSessionsChanged, lockProgramme } from '../bookings/public';
+import { afterSessionsChanged, lockProgramme, peopleAt } from '../bookings/public';
 import type { EventRow } from '../events/tables';
 import { registrantIds } from '../notifications/public';
 import { speakers } from '../speakers/tables';
@@ -119,7 +119,7 @@ export async function readSession(context: Context, id: string): Promise<Session
 export async function changeSession(request: Request<'PATCH /sessions/:id'>): Promise<Result<'PATCH /sessions/:id'>> {
   const { db, event, params, now } = request;
   await lockProgramme(request, event.id);
-  await reviseProgramme(request, event.id);
+  await reviseProgramme(request, event.id, { sparing: true });
   await lockSessions(request, [params.id]);
   const before = await readSession(request, params.id);
   const after = await edited(request, before);
@@ -127,14 +127,21 @@ export async function changeSession(request: Request<'PATCH /sessions/:id'>): Pr
     .update(sessions)
     .set({ ...after, ...revisionAfter(before, after, now) })
     .where(eq(sessions.id, params.id));
-  if (request.body.speakerIds) await linkSpeakers(request, after);
+  // Read before new speakers are linked too, so that those taken off the session are among them.
+  const concerned = await peopleAt(request, params.id);
+  if (request.body.speakerIds) {
+    await linkSpeakers(request, after);
+    concerned.push(...(await peopleAt(request, params.id)));
+  }
+  if (after.seats !== before.seats || after.cancelled !== before.cancelled)
+    request.markStale(`event:${event.id}`, `/events/${event.id}/seats`);
 
   if (isNews({ before, after })) {
     await tellRegistrants(request, event, await readSessions(request, eq(sessions.eventId, event.id)), [
       { before, after },
     ]);
   }
-  await afterSessionsChanged(request, event.id);
+  await afterSessionsChanged(request, event.id, concerned);
   return presentSession(await readSession(request, params.id));
 }
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { hasPostgres, serverForFile } from '../../../../testing';
 import { inbox, Scene } from './scene';
 
@@ -118,6 +118,30 @@ test("a move outdates a holder's own agenda, though they are not looking at the 
   await scene.change(talk, { room: 'Auditorium' });
   await expect.poll(() => stale, { timeout: 10_000 }).toContain('/me/agenda');
   socket.close();
+});
+
+test('an edit outdates the agendas of only those at the session, and seat counts only with its seats', async () => {
+  const scene = await Scene.open(server);
+  const [holder, waiter, other] = [await scene.holder(), await scene.holder(), await scene.holder()];
+  const talk = await scene.add('Workshop', '09:00', '10:00', { seats: 1 });
+  await holder.ok('POST /sessions/:id/bookings', { params: { id: talk.id } });
+  await waiter.ok('POST /sessions/:id/waitlist', { params: { id: talk.id } });
+  const heard = await Promise.all(
+    [holder, waiter, other].map(async (person) => {
+      const [socket, stale] = [await person.connect(), [] as string[]];
+      onTestFinished(() => void socket.close());
+      await socket.emitWithAck('follow', `event:${scene.id}`);
+      socket.on('stale', ({ paths }) => stale.push(...paths));
+      return stale;
+    }),
+  );
+  await scene.change(talk, { title: 'Clinic' });
+  await scene.change(talk, { seats: 2 });
+  const seats = `/events/${scene.id}/seats`;
+  await expect.poll(() => heard.every((stale) => stale.includes(seats)), { timeout: 10_000 }).toBe(true);
+  // Signals keep their order, so what came before the seat counts is all that the new title caused.
+  const afterTitle = heard.map((stale) => stale.slice(0, stale.indexOf(seats)));
+  expect(afterTitle.map((stale) => stale.includes('/me/agenda'))).toEqual([true, true, false]);
 });
 
 test('a cancellation is news, a new title is not, and a reserved session cannot become a break', async () => {
