@@ -1,5 +1,6 @@
 import type { Event } from '@event-companion/contract';
 import { type ReactNode, useState } from 'react';
+import { BrowserForm } from '@/components/form/browser-form';
 import { TextField } from '@/components/form/text-field';
 import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -45,9 +46,11 @@ export function WalkInSheet({ event, draft, onClose, onAdmitted }: Props): React
   return (
     <Sheet title="Add a walk-in" onClose={() => onClose(form.values)}>
       <Text variant="secondary">They get their credential by signing in with this address.</Text>
-      <TextField label="Name" kind="name" autoComplete="off" {...form.field('name')} />
-      <TextField label="E-mail" kind="email" autoComplete="off" {...form.field('email')} />
-      <TextField label="Company (optional)" kind="name" autoComplete="off" {...form.field('company')} />
+      <BrowserForm onSubmit={() => walkIn.busy || submit(false)} refusal={walkIn.error}>
+        <TextField label="Name" kind="name" autoComplete="off" {...form.field('name')} />
+        <TextField label="E-mail" kind="email" autoComplete="off" {...form.field('email')} />
+        <TextField label="Company (optional)" kind="name" autoComplete="off" {...form.field('company')} />
+      </BrowserForm>
       {full ? (
         <Banner
           title={walkIn.error?.message ?? ''}

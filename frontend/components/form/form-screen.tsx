@@ -7,10 +7,11 @@ import { Button } from '@/components/ui/button';
 import { usePreventRemove } from '@/services/navigation';
 import { confirm } from '@/stores/confirm';
 import { goBack } from '@/utils/navigate';
+import { BrowserForm } from './browser-form';
 
 interface Props<Saved> {
   title: string;
-  form: { dirty: boolean };
+  form: { dirty: boolean; mended?: boolean };
   action: { busy: boolean; error: Error | null };
   submitLabel?: string;
   /** Resolves to undefined when the save was refused, as an action's `run` does. */
@@ -47,6 +48,7 @@ export function FormScreen<Saved>({
   });
 
   async function submit(): Promise<void> {
+    if (action.busy || somethingIsSending) return;
     const result = await onSubmit();
     if (result === undefined) return;
     saved.current = true;
@@ -59,12 +61,14 @@ export function FormScreen<Saved>({
       column="form"
       footer={
         <>
-          <ErrorBanner error={action.error} />
+          {!form.mended && <ErrorBanner error={action.error} />}
           <Button large label={submitLabel} busy={action.busy} disabled={somethingIsSending} onPress={submit} />
         </>
       }
     >
-      {children}
+      <BrowserForm onSubmit={submit} refusal={action.error} unsaved={form.dirty}>
+        {children}
+      </BrowserForm>
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function SearchField({ label, value, onChange, ...props }: Props): ReactN
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
-        style={[typography.body, fieldStyles.box, fieldStyles.text, styles.input]}
+        style={[typography.body, fieldStyles.box, fieldStyles.text, styles.input, value !== '' && styles.clearable]}
         {...props}
       />
       <View style={styles.icon}>
@@ -47,7 +47,8 @@ export function SearchField({ label, value, onChange, ...props }: Props): ReactN
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { borderRadius: radius.round, borderWidth: 1, paddingLeft: 42, paddingRight: layout.touch },
+  input: { borderRadius: radius.round, borderWidth: 1, paddingLeft: 42 },
+  clearable: { paddingRight: layout.touch },
   icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 2 },
 });

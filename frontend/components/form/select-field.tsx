@@ -24,7 +24,14 @@ function Options<Value extends string>({ label, options, value, onChange }: Prop
   const matches = options.filter((option) => hasWords(fold(option.label), words));
   return (
     <>
-      {options.length >= SEARCH_FROM && <SearchField label="Search" value={search} onChange={setSearch} />}
+      {options.length >= SEARCH_FROM && (
+        <SearchField
+          label="Search"
+          value={search}
+          onChange={setSearch}
+          onSubmitEditing={() => search && matches[0] && onChange(matches[0].value)}
+        />
+      )}
       <Column gap="none" role="radiogroup" aria-label={label}>
         {matches.slice(0, MAX_SHOWN).map((option) => (
           <Touchable
@@ -42,7 +49,9 @@ function Options<Value extends string>({ label, options, value, onChange }: Prop
           </Touchable>
         ))}
       </Column>
-      {matches.length === 0 && <Text variant="secondary">Nothing to choose from.</Text>}
+      {matches.length === 0 && (
+        <Text variant="secondary">{search ? 'Nothing matches.' : 'Nothing to choose from.'}</Text>
+      )}
       {matches.length > MAX_SHOWN && (
         <Text variant="secondary">Search to see the other {matches.length - MAX_SHOWN}.</Text>
       )}
