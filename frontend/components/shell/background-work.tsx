@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { ShareRequest } from '@/components/leads/share-request';
+import { useFocusReturn } from '@/hooks/use-focus-return';
 import { useResponseDelivery } from '@/hooks/use-poll-queue';
 import { usePushDelivery } from '@/hooks/use-push-delivery';
 import { useReminderDelivery } from '@/hooks/use-reminders';
@@ -14,6 +15,7 @@ export default function BackgroundWork(): ReactNode {
   useReminderDelivery();
   useResponseDelivery();
   useTouchDelivery();
+  useFocusReturn();
   useEffect(prepareOfflineStart, []);
   return <ShareRequest />;
 }

@@ -24,7 +24,6 @@ export function Sheet({ title, onClose, children, centered }: Props): ReactNode 
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardRoom style={[styles.backdrop, floats && styles.centered, { paddingTop: insets.top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.sheet,
@@ -44,6 +43,8 @@ export function Sheet({ title, onClose, children, centered }: Props): ReactNode 
             </ScrollView>
           </Ink>
         </View>
+        {/* Last, so that the keyboard's focus starts in the sheet. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardRoom>
     </Overlay>
   );
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
+    zIndex: 1,
     flexShrink: 1,
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
