@@ -52,9 +52,13 @@ test('a company goes from enquiry to report', async ({ server, open }) => {
 
   await organizer.goto(`/console/events/${event.id}/enquiries`);
   await button(organizer, 'Nordvek, new').click();
+  await organizer.getByLabel('Notes').fill('Wants a corner booth');
   await button(organizer, 'Make sponsor').click();
   await button(organizer, 'Create sponsor page').click();
   await expect(shown(company, 'Now a sponsor')).toBeVisible();
+  await expect
+    .poll(async () => (await server.organizer.ok('GET /events/:id/enquiries', { params: { id: event.id } })).items)
+    .toMatchObject([{ status: 'closed', notes: 'Wants a corner booth' }]);
 
   await company.getByRole('tab', { name: 'Console' }).click();
   await button(company, /Nordvek: leads and page/).click();

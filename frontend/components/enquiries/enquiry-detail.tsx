@@ -63,6 +63,7 @@ export function EnquiryDetail({ enquiry }: { enquiry: WorkedEnquiry }): ReactNod
   function made(): void {
     setMaking(false);
     setChanges(({ status: _closedByNow, ...rest }) => rest);
+    if (notes !== enquiry.notes) void save.run({ params: { id: enquiry.id }, body: { notes } });
   }
 
   return (
