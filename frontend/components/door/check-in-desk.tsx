@@ -1,12 +1,13 @@
 import type { Event } from '@event-companion/contract';
 import { readCode } from '@event-companion/contract/shared/codes';
 import { fold, hasWords, searchWords } from '@event-companion/contract/shared/search';
-import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { SearchField } from '@/components/form/search-field';
 import { Scanner } from '@/components/scanner/scanner';
 import { VerdictBanner } from '@/components/scanner/verdict-banner';
 import { Screen } from '@/components/shell/screen';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { NotLoaded } from '@/components/ui/states';
@@ -27,8 +28,14 @@ import { SeenBanner, SeenSheet } from './seen-offline';
 import { type WalkInDraft, WalkInSheet } from './walk-in-sheet';
 
 const NO_DRAFT: WalkInDraft = { name: '', email: '', company: '' };
+const CLOSED: Partial<Record<Event['status'], string>> = {
+  draft: 'This event is a draft',
+  cancelled: 'This event is cancelled',
+};
 /** What a hand scanner is in the middle of typing. It must not be sent as a search, which would put a code in an address. */
 const SIGNED_CODE_SO_FAR = /^(EC[CRB][A-Z2-7]*|ec[crb][a-z2-7]{14,}|https?:.*)$/;
+
+const hasRealKeyboard = (): boolean => Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
 
 /** The door: a camera that stays open, the verdict, and one box for everything that the camera cannot do. */
 export function CheckInDesk({ event }: { event: Event }): ReactNode {
@@ -47,6 +54,12 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
     show(undefined);
     toast('Undone');
   });
+
+  // A hand scanner types wherever the cursor is, so it returns to the box after each person.
+  const box = useRef<TextInput>(null);
+  useEffect(() => {
+    if (wide && !sheet && hasRealKeyboard()) box.current?.focus();
+  }, [wide, sheet, verdict]);
 
   async function answer(shown: Shown): Promise<void> {
     await decide(() => admit(event, shown));
@@ -92,6 +105,7 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
 
   // On a phone the matches need the camera's room, above the keyboard.
   const cameraAway = !wide && query !== '';
+  const closed = CLOSED[event.status];
   const toUndo = verdict?.undo;
   return (
     <Screen title="Check-in" tabBar={false} column="full" actions={<DoorCount door={door} status={status} />}>
@@ -112,11 +126,12 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
           />
         </Column>
         <Column style={wide && styles.half}>
+          {closed ? <Banner title={closed} message="Nobody can check in until an organizer publishes it." /> : null}
           <SearchField
             label="Name, e-mail, company or code"
             value={text}
             onChange={setText}
-            autoFocus={wide}
+            ref={box}
             blurOnSubmit={false}
             onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           />
