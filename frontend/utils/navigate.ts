@@ -1,10 +1,15 @@
 import { type Href, router } from 'expo-router';
+import { Platform } from 'react-native';
 
 const TAB_PATH = /^\/(my-agenda|credential|connections|console)?(\?|$)/;
+
+/** In a browser, the screen that the page was loaded on, until a tab is opened. */
+let entry = Platform.OS === 'web' ? location.pathname : undefined;
 
 /** Opens any path of the app. A tab is returned to, so that the stack never holds the tabs twice. */
 export function goTo(path: string): void {
   if (!TAB_PATH.test(path)) return router.push(path as Href);
+  entry = undefined;
   if (router.canDismiss()) router.dismissTo(path as Href);
   else router.navigate(path as Href);
 }
@@ -21,8 +26,14 @@ export function returnTo(path: string): void {
   else router.dismissTo(path as Href);
 }
 
-/** A screen opened from a link has nothing behind it. */
+/** The console's screen that leads to this one. */
+function screenAbove(path: string): string {
+  return /^(\/console\/events\/.+)\/[^/]+$/.exec(path)?.[1] ?? '/console';
+}
+
+/** A screen opened from a link, or reloaded, has at most the tabs behind it. In the console, Back then leads up. */
 export function goBack(): void {
-  if (router.canGoBack()) router.back();
+  if (entry?.startsWith('/console/') && entry === location.pathname) returnTo((entry = screenAbove(entry)));
+  else if (router.canGoBack()) router.back();
   else router.replace('/');
 }
