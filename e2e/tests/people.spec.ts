@@ -175,7 +175,7 @@ test('a new organizer sends an announcement, which fills the inbox of someone wh
   ]);
   await expect(shown(second, 'For organizers only')).toBeVisible();
   await first.getByLabel('E-mail address').fill(nora.email);
-  await button(first, 'Appoint organizer').click();
+  await button(first, 'Appoint as organizer').click();
   await second.getByLabel('Title').fill('Lunch');
   await second.getByLabel('Message').fill('On the terrace.');
   await button(second, 'Send to registrants').click();

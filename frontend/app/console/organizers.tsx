@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { OrganizerList } from '@/components/accounts/organizer-list';
+import { OrganizerList } from '@/components/console/organizer-list';
 import { OrganizersOnly } from '@/components/shell/organizers-only';
 
 export default function OrganizersRoute(): ReactNode {

@@ -119,11 +119,13 @@ export function Roster({ room }: { room: Room }): ReactNode {
               />
             )}
             <SearchField label="Search by name or company" value={search} onChange={setSearch} />
-            <Text variant="secondary">
-              {view === 'seats'
-                ? 'Tap a name to mark attendance, and again to take it back.'
-                : 'People move up by themselves when a seat comes free or seats are added.'}
-            </Text>
+            {(view === 'waiting' || Boolean(roster.data?.length)) && (
+              <Text variant="secondary">
+                {view === 'seats'
+                  ? 'Tap a name to mark attendance, and again to take it back.'
+                  : 'People move up by themselves when a seat comes free or seats are added.'}
+              </Text>
+            )}
           </>
         }
         renderItem={(item) =>
@@ -135,7 +137,7 @@ export function Roster({ room }: { room: Room }): ReactNode {
         }
         empty={{
           icon: q ? 'search-outline' : 'people-outline',
-          title: q ? 'Nobody here matches' : 'Nobody has a seat yet',
+          title: q ? 'Nobody with a seat matches' : 'Nobody has a seat yet',
           message: 'Scanning a credential gives its holder a seat, if one is free, and marks them.',
         }}
       />

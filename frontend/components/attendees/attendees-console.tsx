@@ -72,7 +72,7 @@ export function AttendeesConsole({ event }: { event: Event }): ReactNode {
     .filter(Boolean)
     .join(' · ');
 
-  const searchField = <SearchField label="Search name, e-mail or company" value={search} onChange={setSearch} />;
+  const searchField = <SearchField label="Name, e-mail or company" value={search} onChange={setSearch} />;
   const files = (
     <Row wrap>
       <Button grow={!asTable} look="secondary" icon="cloud-upload-outline" label="Import" onPress={startImport} />
@@ -92,7 +92,7 @@ export function AttendeesConsole({ event }: { event: Event }): ReactNode {
 
   return (
     <Screen
-      title={asTable ? `${event.title} · Attendees` : 'Attendees'}
+      title="Attendees"
       column={asTable ? 'full' : 'feed'}
       scroll={false}
       actions={asTable && !waiting && files}

@@ -1,46 +1,15 @@
 import type { StaffMember } from '@event-companion/contract';
-import { type ReactNode, useState } from 'react';
-import { TextField } from '@/components/form/text-field';
+import type { ReactNode } from 'react';
+import { AppointForm } from '@/components/console/appoint-form';
+import { RemovablePerson } from '@/components/console/removable-person';
 import { Screen } from '@/components/shell/screen';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
 import { useAttendeeChange, useStaff } from '@/hooks/use-attendees';
 import { confirm } from '@/stores/confirm';
-import { toast } from '@/stores/toast';
-import { RemovablePerson } from './removable-person';
-
-function AppointForm({ eventId }: { eventId: string }): ReactNode {
-  const [email, setEmail] = useState('');
-  const { run, busy, error } = useAttendeeChange('POST /events/:id/staff', eventId, 'inline');
-
-  async function appoint(): Promise<void> {
-    const member = await run({ params: { id: eventId }, body: { email } });
-    if (!member) return;
-    setEmail('');
-    toast(`${member.name} can now check people in.`);
-  }
-
-  return (
-    <Card>
-      <Text>Staff can scan, search and mark attendance at this event, and nothing else.</Text>
-      <TextField
-        kind="email"
-        label="E-mail address"
-        hint="The address that they sign in with. They need not have signed in yet."
-        value={email}
-        onChange={setEmail}
-        onSubmitEditing={appoint}
-        error={error?.fields?.email ?? error?.message}
-      />
-      <Button label="Appoint as staff" busy={busy} onPress={appoint} />
-    </Card>
-  );
-}
 
 export function StaffConsole({ eventId }: { eventId: string }): ReactNode {
   const staff = useStaff(eventId);
+  const appoint = useAttendeeChange('POST /events/:id/staff', eventId, 'inline');
   const remove = useAttendeeChange('DELETE /events/:id/staff/:userId', eventId);
 
   async function askToRemove({ userId, name }: StaffMember): Promise<void> {
@@ -55,14 +24,15 @@ export function StaffConsole({ eventId }: { eventId: string }): ReactNode {
         query={staff}
         items={staff.data}
         keyExtractor={({ userId }) => userId}
-        header={<AppointForm eventId={eventId} />}
-        renderItem={(member) => (
-          <RemovablePerson
-            {...member}
-            note={member.hasSignedIn ? undefined : 'Has not signed in yet'}
-            onRemove={() => askToRemove(member)}
+        header={
+          <AppointForm
+            role="staff"
+            rights="Staff can scan, search and mark attendance at this event, and nothing else."
+            action={appoint}
+            onAppoint={(email) => appoint.run({ params: { id: eventId }, body: { email } })}
           />
-        )}
+        }
+        renderItem={(member) => <RemovablePerson person={member} onRemove={() => askToRemove(member)} />}
         empty={{
           icon: 'shield-checkmark-outline',
           title: 'No staff yet',

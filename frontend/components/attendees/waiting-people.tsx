@@ -1,9 +1,10 @@
 import type { WaitingPerson } from '@event-companion/contract';
 import type { ReactNode } from 'react';
+import { RemovablePerson } from '@/components/console/removable-person';
+import { Fact } from '@/components/ui/fact';
 import { List } from '@/components/ui/list';
 import { useAttendeeChange, useWaitingPeople } from '@/hooks/use-attendees';
 import { confirm } from '@/stores/confirm';
-import { RemovablePerson } from './removable-person';
 
 interface Props {
   eventId: string;
@@ -26,11 +27,11 @@ export function WaitingPeople({ eventId, search }: Props): ReactNode {
       items={query.data}
       keyExtractor={({ userId }) => userId}
       renderItem={(person) => (
-        <RemovablePerson
-          {...person}
-          note={person.position === 1 ? 'Next in line' : `Number ${person.position} in line`}
-          onRemove={() => askToRemove(person)}
-        />
+        <RemovablePerson person={person} onRemove={() => askToRemove(person)}>
+          <Fact icon="time-outline">
+            {person.position === 1 ? 'Next in line' : `Number ${person.position} in line`}
+          </Fact>
+        </RemovablePerson>
       )}
       empty={{
         icon: 'hourglass-outline',

@@ -2,6 +2,7 @@ import type { Event } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { dateRange } from '@event-companion/contract/shared/local-time';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EventBadge } from '@/components/events/event-badge';
 import { Screen } from '@/components/shell/screen';
 import { Banner } from '@/components/ui/banner';
@@ -37,8 +38,12 @@ export function EventConsole({ event }: { event: Event }): ReactNode {
 
   const hidden = event.status === 'draft';
   const open = !hidden && event.status !== 'cancelled';
+  const groups = EVENT_TOOLS.map(({ title, tools }) => ({
+    title,
+    tools: tools.filter((tool) => isOrganizer || tool.forStaff),
+  })).filter(({ tools }) => tools.length > 0);
   return (
-    <Screen title="Manage event">
+    <Screen title="Manage event" column={isOrganizer ? 'full' : 'feed'}>
       <Hero lead={dateRange(event, event)} title={event.title} message={event.venue}>
         <Row>
           <EventBadge event={event} now={now} />
@@ -56,28 +61,44 @@ export function EventConsole({ event }: { event: Event }): ReactNode {
           />
         </Banner>
       )}
-      {EVENT_TOOLS.map(({ title, tools }) => (
-        <MenuGroup key={title} title={title}>
-          {tools
-            .filter((tool) => isOrganizer || tool.forStaff)
-            .map((tool) => (
+      <Row wrap gap="lg" style={styles.groups}>
+        {groups.map(({ title, tools }) => (
+          <View key={title} style={styles.group}>
+            <MenuGroup title={title}>
+              {tools.map((tool) => (
+                <MenuRow
+                  key={tool.page}
+                  icon={tool.icon}
+                  title={tool.title}
+                  subtitle={tool.subtitle}
+                  onPress={() => goTo(`${home}/${tool.page}`)}
+                />
+              ))}
+            </MenuGroup>
+          </View>
+        ))}
+        <View style={styles.group}>
+          <MenuGroup title="Event">
+            <MenuRow icon="eye-outline" title="View as attendees do" onPress={() => goTo(links.event(event.id))} />
+            {isOrganizer && <MenuRow icon="create-outline" title="Edit details" onPress={() => goTo(`${home}/edit`)} />}
+            {isOrganizer && open && (
               <MenuRow
-                key={tool.page}
-                icon={tool.icon}
-                title={tool.title}
-                subtitle={tool.subtitle}
-                onPress={() => goTo(`${home}/${tool.page}`)}
+                destructive
+                icon="close-circle-outline"
+                title="Cancel event"
+                busy={change.busy}
+                onPress={cancel}
               />
-            ))}
-        </MenuGroup>
-      ))}
-      <MenuGroup title="Event">
-        <MenuRow icon="eye-outline" title="View as attendees do" onPress={() => goTo(links.event(event.id))} />
-        {isOrganizer && <MenuRow icon="create-outline" title="Edit details" onPress={() => goTo(`${home}/edit`)} />}
-        {isOrganizer && open && (
-          <MenuRow destructive icon="close-circle-outline" title="Cancel event" busy={change.busy} onPress={cancel} />
-        )}
-      </MenuGroup>
+            )}
+          </MenuGroup>
+        </View>
+      </Row>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { alignItems: 'flex-start' },
+  // One column on a phone and up to three on a laptop, where every tool is then in view.
+  group: { flexGrow: 1, flexBasis: '30%', minWidth: 280 },
+});

@@ -15,7 +15,7 @@ import { useNow } from '@/hooks/use-now';
 import { space } from '@/styles/tokens';
 import { arrivalDays } from '@/utils/arrival-bars';
 import { statusNow } from '@/utils/event-status';
-import { capitalised, counted, dotted, zoneNote } from '@/utils/format';
+import { capitalised, counted, zoneNote } from '@/utils/format';
 import { PrintDoorList } from './door-activity';
 import { DoorRow } from './door-row';
 import { ScanRow } from './scan-row';
@@ -67,7 +67,7 @@ export function ArrivalsReport({ event }: { event: Event }): ReactNode {
         contentContainerStyle={styles.rows}
         header={
           <Column style={styles.header}>
-            <Text variant="secondary">{dotted(event.title, zoneNote(event))}</Text>
+            {zoneNote(event) ? <Text variant="secondary">{zoneNote(event)}</Text> : null}
             {arrivals.data && <Figures event={event} arrivals={arrivals.data} absent={absent} />}
             <PrintDoorList event={event} />
             <Segmented

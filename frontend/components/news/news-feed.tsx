@@ -1,8 +1,8 @@
 import { links } from '@event-companion/contract/shared/links';
 import type { ReactNode } from 'react';
+import { AddButton } from '@/components/console/add-button';
 import { Screen } from '@/components/shell/screen';
 import { SponsorSlot } from '@/components/sponsors/sponsor-slot';
-import { IconButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { useNews } from '@/hooks/use-news';
@@ -22,7 +22,7 @@ export function NewsFeed({ eventId, editing }: { eventId?: string; editing?: boo
     <Screen
       title={eventId ? 'News' : 'Chapter news'}
       scroll={false}
-      actions={editing && <IconButton icon="add" label="New post" onPress={write} />}
+      actions={editing && <AddButton label="New post" onPress={write} />}
     >
       <List
         query={query}

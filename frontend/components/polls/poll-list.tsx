@@ -1,7 +1,7 @@
 import { links } from '@event-companion/contract/shared/links';
 import type { ReactNode } from 'react';
+import { AddButton } from '@/components/console/add-button';
 import { Screen } from '@/components/shell/screen';
-import { IconButton } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { usePollClock, usePolls } from '@/hooks/use-polls';
@@ -16,7 +16,7 @@ export function PollList({ eventId, editing }: { eventId: string; editing?: bool
   const home = `${links.eventConsole(eventId)}/polls`;
   const add = (): void => goTo(`${home}/new`);
   return (
-    <Screen title="Polls" scroll={false} actions={editing && <IconButton icon="add" label="New poll" onPress={add} />}>
+    <Screen title="Polls" scroll={false} actions={editing && <AddButton label="New poll" onPress={add} />}>
       <List
         query={query}
         items={byPhase(query.data ?? [], now)}

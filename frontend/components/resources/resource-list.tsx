@@ -2,9 +2,9 @@ import type { Resource } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddButton } from '@/components/console/add-button';
 import { ItemControls } from '@/components/console/item-controls';
 import { Screen } from '@/components/shell/screen';
-import { IconButton } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { useDeleteResource, useOpenResource, useResources } from '@/hooks/use-resources';
@@ -56,11 +56,7 @@ export function ResourceList({ eventId, editing }: { eventId: string; editing?: 
   const query = useResources(eventId);
   const add = (): void => goTo(`${links.eventConsole(eventId)}/resources/new`);
   return (
-    <Screen
-      title="Resources"
-      scroll={false}
-      actions={editing && <IconButton icon="add" label="New resource" onPress={add} />}
-    >
+    <Screen title="Resources" scroll={false} actions={editing && <AddButton label="New resource" onPress={add} />}>
       <List
         query={query}
         items={query.data}

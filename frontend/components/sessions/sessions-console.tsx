@@ -4,11 +4,12 @@ import { clockRange, dayLabel, localDay } from '@event-companion/contract/shared
 import { hasWords, searchText, searchWords } from '@event-companion/contract/shared/search';
 import { sessionWarnings } from '@event-companion/contract/shared/session-warnings';
 import { type ReactNode, useState } from 'react';
+import { AddButton } from '@/components/console/add-button';
 import { SearchField } from '@/components/form/search-field';
 import { ExportButton } from '@/components/imports/export-button';
 import { Screen } from '@/components/shell/screen';
 import { Badge } from '@/components/ui/badge';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chips } from '@/components/ui/choices';
 import { Column, Row } from '@/components/ui/layout';
@@ -105,7 +106,7 @@ export function SessionsConsole({ event }: { event: Event }): ReactNode {
     <Screen
       title="Sessions"
       scroll={false}
-      actions={<IconButton icon="add" label="New session" onPress={add} />}
+      actions={<AddButton label="New session" onPress={add} />}
       pinned={
         sessions.length > 0 && <SearchField label="Search title, speaker or room" value={search} onChange={setSearch} />
       }

@@ -5,13 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton, Ink } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Heading } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useMe } from '@/hooks/use-account';
 import { useUnread } from '@/stores/unread';
 import { colors, layout, space } from '@/styles/tokens';
 import { goBack, goTo } from '@/utils/navigate';
+import { ManagedEvent } from './managed-event';
 import { UnreadDot, withUnread } from './unread-dot';
 
 /** `tab` is a tab's own screen, `page` one opened over it, and `gate` one that stands before the app. */
@@ -72,9 +73,12 @@ export function WideHeader({ kind, title, actions }: Props): ReactNode {
   return (
     <Row style={{ paddingTop: top + 20, minHeight: top + 20 + layout.touch }}>
       {kind === 'page' && <IconButton icon="chevron-back" label="Back" onPress={goBack} style={styles.wideBack} />}
-      <Heading level={1} variant="title" numberOfLines={2} style={styles.title}>
-        {title}
-      </Heading>
+      <Column gap="none" grow>
+        {kind === 'page' && <ManagedEvent />}
+        <Heading level={1} variant="title" numberOfLines={2}>
+          {title}
+        </Heading>
+      </Column>
       {actions}
     </Row>
   );

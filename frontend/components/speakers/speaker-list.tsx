@@ -1,10 +1,10 @@
 import { links } from '@event-companion/contract/shared/links';
 import { fold, hasWords, searchWords } from '@event-companion/contract/shared/search';
 import { type ReactNode, useState } from 'react';
+import { AddButton } from '@/components/console/add-button';
 import { SearchField } from '@/components/form/search-field';
 import { Screen } from '@/components/shell/screen';
 import { Avatar } from '@/components/ui/avatar';
-import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -40,7 +40,7 @@ export function SpeakerList({ eventId, editing }: { eventId: string; editing?: b
     <Screen
       title="Speakers"
       scroll={false}
-      actions={editing && <IconButton icon="add" label="New speaker" onPress={add} />}
+      actions={editing && <AddButton label="New speaker" onPress={add} />}
       pinned={speakers.length > 0 && <SearchField label="Search speakers" value={search} onChange={setSearch} />}
     >
       <List

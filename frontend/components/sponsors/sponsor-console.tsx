@@ -2,14 +2,14 @@ import type { Event } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { SEEN_RULE, TIER_NAMES, TIERS } from '@event-companion/contract/shared/sponsorship';
 import type { ReactNode } from 'react';
+import { AddButton } from '@/components/console/add-button';
 import { CheckField } from '@/components/form/check-field';
 import { Screen } from '@/components/shell/screen';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { Empty, Loaded } from '@/components/ui/states';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { useSponsorComparison } from '@/hooks/use-sponsor-results';
 import { usePackages, usePlacementSwitch } from '@/hooks/use-sponsors';
 import { goTo } from '@/utils/navigate';
@@ -21,10 +21,10 @@ export function SponsorConsole({ event }: { event: Event }): ReactNode {
   const packages = usePackages(event.id).data;
   const { setting, turn } = usePlacementSwitch(event.id);
   const here = `${links.eventConsole(event.id)}/sponsors`;
+  const add = (): void => goTo(`${here}/new`);
   return (
-    <Screen title="Sponsors">
+    <Screen title="Sponsors" actions={<AddButton label="New sponsor" onPress={add} />}>
       <Column gap="sm">
-        <Heading variant="label">{event.title}</Heading>
         <Loaded query={comparison}>
           {(sponsors) =>
             sponsors.length === 0 ? (
@@ -32,6 +32,7 @@ export function SponsorConsole({ event }: { event: Event }): ReactNode {
                 icon="ribbon-outline"
                 title="No sponsors yet"
                 message="Add one, or describe your packages and wait for enquiries."
+                action={{ label: 'Add the first sponsor', onPress: add }}
               />
             ) : (
               <>
@@ -42,7 +43,6 @@ export function SponsorConsole({ event }: { event: Event }): ReactNode {
           }
         </Loaded>
       </Column>
-      <Button icon="add" label="Add a sponsor" onPress={() => goTo(`${here}/new`)} />
       {packages && (
         <MenuGroup title="Packages">
           {TIERS.map((tier) => {
@@ -65,7 +65,7 @@ export function SponsorConsole({ event }: { event: Event }): ReactNode {
           <CheckField
             role="switch"
             label="Show sponsor placements"
-            hint="On Event detail, Agenda and News. Turns are shared 8:4:2:1 from platinum to partner."
+            hint="On the event's page, its agenda and its news. Turns are shared 8:4:2:1 from platinum to partner."
             value={setting.data.on}
             onChange={turn}
           />
