@@ -21,7 +21,7 @@ const columnMapping = z.record(
 export type ColumnMapping = z.output<typeof columnMapping>;
 
 /** The fields of a multipart form are text, so a structured one comes as JSON. */
-export function jsonField<Out, In>(schema: z.ZodType<Out, In>): z.ZodType<Out, In | string> {
+function jsonField<Out, In>(schema: z.ZodType<Out, In>): z.ZodType<Out, In | string> {
   return z.preprocess((value: In | string) => {
     try {
       return typeof value === 'string' ? (JSON.parse(value) as In) : value;

@@ -16,6 +16,7 @@ export { sessionFields } from './domains/sessions';
 export { speakerFields } from './domains/speakers';
 export type * from './domains/bookings';
 export type * from './domains/speakers';
+export type * from './domains/questions';
 export type * from './domains/sponsors';
 export type * from './domains/sponsor-results';
 export type * from './domains/enquiries';

@@ -3,6 +3,7 @@ import { chapterEndpoints } from './domains/chapter';
 import { accountEndpoints } from './domains/accounts';
 import { mediaEndpoints } from './domains/media';
 import { eventEndpoints } from './domains/events';
+import { questionEndpoints } from './domains/questions';
 import { registrationEndpoints } from './domains/registrations';
 import { notificationEndpoints } from './domains/notifications';
 import { doorEndpoints } from './domains/door';
@@ -35,6 +36,7 @@ const domains = [
   sessionEndpoints,
   bookingEndpoints,
   speakerEndpoints,
+  questionEndpoints,
   sponsorEndpoints,
   sponsorResultEndpoints,
   enquiryEndpoints,

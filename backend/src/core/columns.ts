@@ -21,6 +21,10 @@ export function isAnyOf(column: Column, values: readonly string[] | Placeholder)
   return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
 
+export function countWhere(condition: SQL): SQL<number> {
+  return sql<number>`(count(*) filter (where ${condition}))::int`;
+}
+
 /** Splits rows into inserts that stay under PostgreSQL's limit on parameters. */
 export function inBatches<Row>(rows: readonly Row[], size = 1000): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>

@@ -1,4 +1,4 @@
-import type { RefusalBody } from '@event-companion/contract';
+import type { RefusalBody, ScanOutcome } from '@event-companion/contract';
 import type { z } from 'zod';
 
 /** A request that the server turns down. Its message is ready to show. Throwing one rolls the transaction back. */
@@ -23,6 +23,11 @@ export function invalid(fields: Record<string, string>): Refusal {
   return new Refusal(422, 'INVALID', (messages.length === 1 && messages[0]) || 'Some fields need another look.', {
     fields,
   });
+}
+
+/** A scanned or typed code that stands for nothing here. */
+export function notValid(reason?: ScanOutcome): Refusal {
+  return new Refusal(422, 'NOT_VALID', 'Not valid for this event.', { reason });
 }
 
 export function signedOut(): Refusal {

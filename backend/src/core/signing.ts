@@ -15,6 +15,9 @@ export interface CodeContent {
   version: number;
 }
 
+/** A signed code holds its version in two bytes. */
+export const CODE_VERSIONS = 0x10000;
+
 const CONTENT_BYTES = 34;
 const MAC_BYTES = 16;
 
@@ -38,7 +41,7 @@ export class Signer {
   sign(kind: CodeKind, { id, eventId, version }: CodeContent): string {
     const content = Buffer.alloc(CONTENT_BYTES);
     content.write((id + eventId).replaceAll('-', ''), 'hex');
-    content.writeUInt16BE(version % 0x10000, 32);
+    content.writeUInt16BE(version % CODE_VERSIONS, 32);
     return CODE_PREFIX[kind] + base32nopad.encode(Buffer.concat([content, this.mac(kind, content)]));
   }
 

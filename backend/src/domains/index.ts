@@ -15,6 +15,7 @@ import { networkingDomain } from './networking/routes';
 import { newsDomain } from './news/routes';
 import { notificationsDomain } from './notifications/routes';
 import { pollsDomain } from './polls/routes';
+import { questionsDomain } from './questions/routes';
 import { registrationsDomain } from './registrations/routes';
 import { resourcesDomain } from './resources/routes';
 import { sessionsDomain } from './sessions/routes';
@@ -35,6 +36,7 @@ export const domains: Domain[] = [
   sessionsDomain,
   bookingsDomain,
   speakersDomain,
+  questionsDomain,
   sponsorsDomain,
   sponsorResultsDomain,
   enquiriesDomain,

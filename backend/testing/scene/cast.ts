@@ -9,7 +9,7 @@ export const newAddress = (): string => `person.${randomUUID().slice(0, 13)}@exa
 export const inHours = (hours: number): string => new Date(Date.now() + hours * 3_600_000).toISOString();
 
 /** Signs in through the stand-in. Without an address it makes someone new. */
-export async function signIn(server: { url: string }, address = newAddress()): Promise<Person> {
+async function signIn(server: { url: string }, address = newAddress()): Promise<Person> {
   const { token, user } = await new Person(server).ok('POST /auth/google', { body: { idToken: address } });
   return new Person(server, token, user);
 }

@@ -5,6 +5,7 @@ import { chapter } from './chapter';
 
 const user = z.object({
   id,
+  authSubject: z.string().nullable(),
   name: z.string(),
   email: z.string(),
   phone: z.string().nullable(),

@@ -4,7 +4,6 @@ import { wholeNumber } from '../fields';
 import { MAX_UPLOAD_BYTES } from '../shared/media';
 
 const media = z.object({ url: z.string(), sizeBytes: z.int(), width: z.int().nullable(), height: z.int().nullable() });
-export type Media = z.output<typeof media>;
 
 export const mediaEndpoints = {
   'POST /media': {

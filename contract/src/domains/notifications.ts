@@ -4,6 +4,7 @@ import { done, id, instant, listOf, pageQuery, requiredText } from '../fields';
 
 const notification = z.object({
   id,
+  userId: id,
   title: z.string(),
   body: z.string(),
   target: z.string(),

@@ -79,6 +79,11 @@ export function clockRange(span: Span, zone: EventZone): string {
   return `${clockTime(span.startsAt, zone)}–${clockTime(span.endsAt, zone)}`;
 }
 
+/** `Thu 18 March, 10:00–11:00` */
+export function dayAndRange(span: Span, zone: EventZone): string {
+  return `${dayLabel(localDay(span.startsAt, zone))}, ${clockRange(span, zone)}`;
+}
+
 /** `18–19 March 2027`, or `Thu 22 April 2027` for a single day. */
 export function dateRange(span: Span, zone: EventZone): string {
   const [firstDay, lastDay] = [localDay(span.startsAt, zone), localDay(span.endsAt, zone)];

@@ -9,7 +9,7 @@ export const TIER_NAMES: Record<Tier, string> = {
   partner: 'Partner',
 };
 
-export const TIER_WEIGHTS: Record<Tier, number> = { platinum: 8, gold: 4, silver: 2, partner: 1 };
+const TIER_WEIGHTS: Record<Tier, number> = { platinum: 8, gold: 4, silver: 2, partner: 1 };
 
 export const MAX_SPONSOR_LINKS = 8;
 export const MAX_BROCHURES = 8;

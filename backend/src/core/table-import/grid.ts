@@ -32,6 +32,10 @@ export function cleanCell(text: string): string {
     .trim();
 }
 
+export function oneLine(text: string): string {
+  return cleanCell(text).replace(/\s+/g, ' ');
+}
+
 export function filledCount(cells: string[]): number {
   return cells.filter(Boolean).length;
 }

@@ -8,7 +8,8 @@ import { csvReadings } from './read-csv';
 import { xlsxReadings } from './read-xlsx';
 
 export type { ImportField } from './find-columns';
-export { commonSpelling, keyword } from './keywords';
+export { cleanCell, oneLine, unreadable } from './grid';
+export { commonSpelling, keyword, words } from './keywords';
 export { decodeText } from './read-csv';
 
 export interface TableRow<Field extends string> {

@@ -1,5 +1,8 @@
 import { fold } from '@event-companion/contract/shared/search';
 
+/** A list of known words, written as one text. */
+export const words = (list: string): string[] => list.split(', ');
+
 /** A cell that holds one of a few known words, without what typing adds: `General.` and `ＧＥＮＥＲＡＬ` are `general`. */
 export function keyword(cell: string): string {
   return fold(cell)

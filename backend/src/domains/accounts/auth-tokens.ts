@@ -3,12 +3,12 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/database';
 import type { Caller } from '../../core/domain';
+import { DAY_MS, HOUR_MS } from '../../core/durations';
 import { tokenRoom } from '../../core/sockets';
 import { withRoleFromSettings } from './first-organizers';
 import { authTokens, users } from './tables';
 
-const HOUR_MS = 3_600_000;
-const LIFETIME_MS = 90 * 24 * HOUR_MS;
+const LIFETIME_MS = 90 * DAY_MS;
 
 export const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import { inBatches, isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
@@ -57,4 +57,8 @@ export async function correctPeople({ db }: Context, people: (NamedPerson & { na
       public_search = given."publicSearch", staff_search = given."staffSearch"
     from ${givenPeople(people)}
     where held_email = given.email and auth_subject is null`);
+}
+
+export async function organizerIds({ db }: Context): Promise<string[]> {
+  return (await db.select({ id: users.id }).from(users).where(eq(users.role, 'organizer'))).map(({ id }) => id);
 }

@@ -2,9 +2,7 @@ import { email, freeText, type RegistrationType } from '@event-companion/contrac
 import type { CountryCode } from 'libphonenumber-js/max';
 import { toE164 } from '../../core/phones';
 import { Refusal } from '../../core/refusal';
-import { type ImportField, keyword, type TableRow } from '../../core/table-import';
-
-const words = (list: string): string[] => list.split(', ');
+import { type ImportField, keyword, oneLine, type TableRow, words } from '../../core/table-import';
 
 /** Addresses arrive as mail programs and links copy them: `Ana <ana@example.org>;`, `mailto:ana@example.org`. */
 function bareAddress(cell: string): string {
@@ -78,7 +76,6 @@ export interface ListedPerson {
   notComing?: string;
 }
 
-const oneLine = (cell: string): string => cell.replace(/\s+/g, ' ').trim();
 const quoted = (cell: string): string => `"${oneLine(cell).slice(0, 60)}"`;
 
 /** Beside a last name, `Name` often means the first name; beside a first name, as French `Nom` does, the last. */

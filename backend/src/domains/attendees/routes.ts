@@ -1,6 +1,7 @@
 import { type Domain, handle } from '../../core/domain';
+import { exportAttendees } from './export-attendees';
 import { importAttendees } from './import-attendees';
-import { countAttendees, exportAttendees, listAttendees, listWaiting } from './list';
+import { countAttendees, listAttendees, listWaiting } from './list';
 import { appointStaff, listStaff, removeStaff } from './staff';
 
 export const attendeesDomain: Domain = {

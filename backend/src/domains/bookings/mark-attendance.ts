@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import { handle, type Request, type Result } from '../../core/domain';
-import { conflict, Refusal } from '../../core/refusal';
+import { conflict, notValid } from '../../core/refusal';
 import { zoneOf } from '../../core/zones';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
@@ -16,8 +16,6 @@ import { checkBookable, reserveSeat, type SeatRequest } from './reserve-seat';
 import { roomCodeOf, sessionIdOfCode } from './room-code';
 import { markAgendasStale, markRostersStale } from './seats';
 import { type BookingRow, bookings } from './tables';
-
-const notValid = (): Refusal => new Refusal(422, 'NOT_VALID', 'Not valid for this event.');
 
 async function setStatus(context: Context, id: string, status: 'reserved' | 'attended'): Promise<BookingRow> {
   const [booking] = await context.db

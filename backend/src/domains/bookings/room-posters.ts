@@ -1,5 +1,5 @@
 import { formatShortCode } from '@event-companion/contract/shared/codes';
-import { clockRange, dayLabel, type EventZone, localDay } from '@event-companion/contract/shared/local-time';
+import { dayAndRange, dayLabel, type EventZone, localDay } from '@event-companion/contract/shared/local-time';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
@@ -18,7 +18,7 @@ function posterOf(context: Context, event: EventRow, zone: EventZone, session: S
     heading: event.title,
     subheading: event.venue,
     title: session.title,
-    subtitle: `${dayLabel(localDay(session.startsAt, zone))}, ${clockRange(session, zone)} · ${session.room}`,
+    subtitle: `${dayAndRange(session, zone)} · ${session.room}`,
     qr: link,
     shortCode: formatShortCode(shortCode),
     note: 'Scan or type this code in the app to record that you attended.',

@@ -1,4 +1,5 @@
 import { and, count, eq, gte, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { countWhere } from '../../core/columns';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { matchesSearch, paging } from '../../core/paging';
@@ -63,13 +64,12 @@ export async function summarise({
   db,
   event,
 }: Request<'GET /events/:id/certificates/summary'>): Promise<Result<'GET /events/:id/certificates/summary'>> {
-  const countOf = (condition: SQL): SQL<number> => sql<number>`(count(*) filter (where ${condition}))::int`;
   const { listed, issued, due } = only(
     await db
       .select({
         listed: count(),
-        issued: countOf(isNotNull(certificates.id)),
-        due: countOf(sql`${certificates.id} is null and ${qualifies(event)}`),
+        issued: countWhere(isNotNull(certificates.id)),
+        due: countWhere(sql`${certificates.id} is null and ${qualifies(event)}`),
       })
       .from(registrations)
       .leftJoin(certificates, itsCertificate)

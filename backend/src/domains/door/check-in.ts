@@ -1,19 +1,15 @@
-import type { ScanOutcome, Unparsed } from '@event-companion/contract';
+import type { Unparsed } from '@event-companion/contract';
 import { readCode } from '@event-companion/contract/shared/codes';
 import { clockTime } from '@event-companion/contract/shared/local-time';
 import { eq } from 'drizzle-orm';
 import type { Request } from '../../core/domain';
-import { conflict, invalid, Refusal } from '../../core/refusal';
+import { conflict, invalid, notValid } from '../../core/refusal';
 import { zoneOf } from '../../core/zones';
 import { type EventRow, events } from '../events/tables';
 import { type Answer, recordScan, type Scan } from './record-scan';
 
 type CheckInRequest = Request<'POST /checkins'>;
 type CheckedIn = Unparsed<'POST /checkins', 'output'>;
-
-function notValid(reason: ScanOutcome): Refusal {
-  return new Refusal(422, 'NOT_VALID', 'Not valid for this event.', { reason });
-}
 
 /** The success that an answer stands for. Any other answer is thrown as its refusal. */
 export function checkedIn({ outcome, registrationId, name, type, checkedInAt }: Answer, event: EventRow): CheckedIn {

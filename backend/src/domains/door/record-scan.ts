@@ -52,7 +52,7 @@ function scanStatement(
         case
           when holder.id is null then ${given('miss', 'text')}
           when holder.status = 'cancelled' then 'cancelled'
-          when holder.code_version % 65536 <> ${given('version', 'int')} then 'replaced'
+          when holder.code_version <> ${given('version', 'int')} then 'replaced'
           when holder.status = 'checked_in' then 'already_in'
           else 'checked_in'
         end

@@ -1,6 +1,7 @@
 import type { Unparsed } from '@event-companion/contract';
 import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { countWhere } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
@@ -64,8 +65,8 @@ export async function arrivals(
     .orderBy(from);
   const walkedIn = await db
     .select({
-      walkIns: sql<number>`count(*) filter (where ${scans.method} in ('walk_in', 'over_capacity'))::int`,
-      overCapacity: sql<number>`count(*) filter (where ${scans.method} = 'over_capacity')::int`,
+      walkIns: countWhere(sql`${scans.method} in ('walk_in', 'over_capacity')`),
+      overCapacity: countWhere(sql`${scans.method} = 'over_capacity'`),
     })
     .from(scans)
     .innerJoin(registrations, eq(registrations.id, scans.registrationId))

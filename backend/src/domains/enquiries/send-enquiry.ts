@@ -6,20 +6,15 @@ import type { Request, Result } from '../../core/domain';
 import { toE164 } from '../../core/phones';
 import { conflict } from '../../core/refusal';
 import { Repeated } from '../../core/replies';
-import { users } from '../accounts/tables';
+import { organizerIds } from '../accounts/public';
 import { notify } from '../notifications/public';
 import { type EnquiryRow, enquiries } from './tables';
 
 /** Refreshes an enquiry for its sender and the organizers, whose ids it returns. */
 export async function announceEnquiry(context: Context, { id, eventId, userId }: EnquiryRow): Promise<string[]> {
-  const organizers = await context.db.select({ id: users.id }).from(users).where(eq(users.role, 'organizer'));
-  const organizerIds = organizers.map((organizer) => organizer.id);
-  context.markStale(
-    userId ? [...organizerIds, userId] : organizerIds,
-    `/events/${eventId}/enquiries*`,
-    `/enquiries/${id}`,
-  );
-  return organizerIds;
+  const organizers = await organizerIds(context);
+  context.markStale(userId ? [...organizers, userId] : organizers, `/events/${eventId}/enquiries*`, `/enquiries/${id}`);
+  return organizers;
 }
 
 export async function sendEnquiry(request: Request<'POST /enquiries'>): Promise<Result<'POST /enquiries'>> {

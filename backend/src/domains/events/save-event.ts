@@ -3,6 +3,7 @@ import { timeSpan } from '@event-companion/contract/shared/local-time';
 import { eq } from 'drizzle-orm';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
+import { DAY_MS } from '../../core/durations';
 import { conflict, invalid } from '../../core/refusal';
 import { checkedZone, toInstant, zoneOf } from '../../core/zones';
 import { reconsiderPassedOver } from '../bookings/public';
@@ -11,7 +12,7 @@ import { admitWaiting, tellImported, tellWaitingOfCancellation } from '../regist
 import { lockEvent, presentEvent } from './public';
 import { type EventRow, events } from './tables';
 
-const MAX_LENGTH_MS = 366 * 24 * 3_600_000;
+const MAX_LENGTH_MS = 366 * DAY_MS;
 
 type Schedule = Pick<EventRow, 'startsAt' | 'endsAt' | 'timezone'>;
 

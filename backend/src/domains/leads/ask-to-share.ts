@@ -2,7 +2,7 @@ import { links } from '@event-companion/contract/shared/links';
 import { and, eq } from 'drizzle-orm';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
-import { notFound, Refusal } from '../../core/refusal';
+import { notFound, notValid } from '../../core/refusal';
 import { notify } from '../notifications/public';
 import { findByCode } from '../registrations/public';
 import { loadSponsor } from '../sponsors/public';
@@ -16,7 +16,7 @@ export async function askToShare(
   const { db, body, event, user, now } = request;
   const sponsor = await loadSponsor(request, request.params.id, 'hold');
   const userId = (await findByCode(request, event.id, body.code, user.id))?.userId;
-  if (!userId) throw new Refusal(422, 'NOT_VALID', 'Not valid for this event.');
+  if (!userId) throw notValid();
   const pair = { sponsorId: sponsor.id, userId };
   await refuseOwnSponsor(request, pair, 'This person is on your team.');
   const lead = await findLead(request, pair);

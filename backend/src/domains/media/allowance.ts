@@ -2,12 +2,12 @@ import { and, eq, gt, sum } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import type { Caller } from '../../core/domain';
+import { DAY_MS } from '../../core/durations';
 import { Refusal } from '../../core/refusal';
 import { media } from './tables';
 
 /** Room for a sponsor's pictures and all its brochures at the largest size. */
 const DAILY_MB = 250;
-const DAY_MS = 24 * 3_600_000;
 
 /** Keeps one member from filling the disk. Organizers have no allowance. */
 export async function checkAllowance({ db, now }: Context, user: Caller, sizeBytes: number): Promise<void> {

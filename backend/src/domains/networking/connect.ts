@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import type { Caller, Request, Result } from '../../core/domain';
-import { conflict, forbidden, invalid, Refusal } from '../../core/refusal';
+import { conflict, forbidden, invalid, notValid, type Refusal } from '../../core/refusal';
 import { Repeated } from '../../core/replies';
 import { notify } from '../notifications/public';
 import { findByCode, findRegistration } from '../registrations/public';
@@ -42,7 +42,7 @@ async function holderOf(request: Connecting, code: string): Promise<string> {
   if ((await findRegistration(request, event.id, user.id))?.status !== 'checked_in')
     throw conflict('NOT_CHECKED_IN', 'Check in at the event before you connect with others.');
   const found = await findByCode(request, event.id, code, user.id);
-  if (!found?.userId) throw new Refusal(422, 'NOT_VALID', 'Not valid for this event.');
+  if (!found?.userId) throw notValid();
   if (found.userId === user.id) throw conflict('OWN_CODE', 'That is your own credential.');
   if (found.status !== 'checked_in') throw conflict('OTHER_NOT_CHECKED_IN', 'This person has not checked in yet.');
   return found.userId;

@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { type Domain, handle } from '../../core/domain';
 import { registrations } from '../registrations/tables';
+import { block, listBlocked, unblock } from './blocks';
 import { answerRequest, connect, removeConnection } from './connect';
 import { listAttendees, showPerson } from './directory';
 import { announceTies } from './pairs';
 import { bothPeople, involves, ownConnection } from './public';
 import { countUnread, listConnections, presentConnection } from './read-connections';
-import { block, listBlocked, listReports, report, settleReport, unblock } from './safety';
+import { listReports, report, settleReport } from './reports';
 import { connections } from './tables';
 
 export const networkingDomain: Domain = {

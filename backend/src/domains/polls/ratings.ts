@@ -1,5 +1,6 @@
 import { and, count, eq } from 'drizzle-orm';
 import type { Request, Result } from '../../core/domain';
+import { DAY_MS } from '../../core/durations';
 import { wholeList } from '../../core/paging';
 import { conflict, notFound } from '../../core/refusal';
 import { findRegistration, notRegistered } from '../registrations/public';
@@ -8,7 +9,7 @@ import { refreshOrganizers, tallyOf } from './results';
 import { sessionRatings } from './tables';
 import { checkOpen } from './window';
 
-const OPEN_FOR_MS = 14 * 24 * 3_600_000;
+const OPEN_FOR_MS = 14 * DAY_MS;
 
 export async function ownRating({
   db,

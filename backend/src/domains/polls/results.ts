@@ -4,7 +4,7 @@ import type { Context } from '../../core/context';
 import type { Request, Result } from '../../core/domain';
 import { paging } from '../../core/paging';
 import { forbidden } from '../../core/refusal';
-import { users } from '../accounts/tables';
+import { organizerIds } from '../accounts/public';
 import { readPoll } from './read-polls';
 import { pollResponses } from './tables';
 
@@ -25,13 +25,7 @@ export function tallyOf({ type, options }: Pick<PollQuestion, 'type' | 'options'
 
 /** Results move live for organizers alone: a hall of voters reading them again after each vote would swamp the server. */
 export function refreshOrganizers(context: Context, ...paths: string[]): void {
-  context.signalSoon(`results:${paths.join()}`, async (later) => {
-    const organizers = await later.db.select({ id: users.id }).from(users).where(eq(users.role, 'organizer'));
-    later.markStale(
-      organizers.map(({ id }) => id),
-      ...paths,
-    );
-  });
+  context.signalSoon(`results:${paths.join()}`, async (later) => later.markStale(await organizerIds(later), ...paths));
 }
 
 const freeTextOf = (questions: PollQuestion[]): PollQuestion[] => questions.filter(({ type }) => type === 'text');

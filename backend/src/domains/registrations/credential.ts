@@ -6,6 +6,7 @@ import type { Request, Result } from '../../core/domain';
 import { posterPdf } from '../../core/pdf';
 import { conflict, type Refusal } from '../../core/refusal';
 import type { FileReply } from '../../core/replies';
+import { CODE_VERSIONS } from '../../core/signing';
 import { zoneOf } from '../../core/zones';
 import { users } from '../accounts/tables';
 import { withShortCode } from './draw-code';
@@ -13,9 +14,6 @@ import { credentialToken, isActive, withType } from './look-up';
 import { presentOwn } from './own-registrations';
 import { announceAttendees } from './places';
 import { registrations } from './tables';
-
-/** A signed code holds its version in two bytes. */
-const CODE_VERSIONS = 0x10000;
 
 function cancelled(): Refusal {
   return conflict('REGISTRATION_CANCELLED', 'This registration is cancelled.');

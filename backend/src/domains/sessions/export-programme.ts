@@ -1,13 +1,14 @@
 import { type EventZone, offsetAt } from '@event-companion/contract/shared/local-time';
 import type { TableFormat } from '@event-companion/contract/shared/tables';
 import type { Context } from '../../core/context';
+import { HOUR_MS } from '../../core/durations';
 import type { FileReply } from '../../core/replies';
 import { exportTable } from '../../core/table-export';
 import { zoneOf } from '../../core/zones';
 import type { EventRow } from '../events/tables';
 import { readProgramme } from './programme';
 
-const TWO_HOURS = 2 * 3_600_000;
+const TWO_HOURS = 2 * HOUR_MS;
 
 /** `2027-03-18 09:30` on the event's clock. Just after the clocks go back, only an offset says which 02:30 is meant. */
 function timeCell(time: Date, zone: EventZone): string {

@@ -5,7 +5,7 @@ import { prepared } from '../../core/database';
 import { announceSeats } from './seat-counts';
 import { programmeVersions, type SessionRow, sessions } from './tables';
 
-export { readProgramme, readSessions } from './programme';
+export { readSessions } from './programme';
 export { announceSeats, seatsLeft } from './seat-counts';
 
 const isNamed = isAnyOf(sessions.id, sql.placeholder('sessionIds'));

@@ -6,6 +6,7 @@ import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
+import { DAY_MS } from '../../core/durations';
 import { conflict, invalid } from '../../core/refusal';
 import { toInstant, zoneOf } from '../../core/zones';
 import { afterSessionsChanged, lockProgramme, peopleAt } from '../bookings/public';
@@ -18,7 +19,7 @@ import { lockSessions, reviseProgramme } from './public';
 import { effectsOf, isNews, revisionAfter, tellRegistrants } from './session-news';
 import { sessions, sessionSpeakers } from './tables';
 
-const MAX_LENGTH_MS = 31 * 24 * 3_600_000;
+const MAX_LENGTH_MS = 31 * DAY_MS;
 
 type Edit = Context & { event: EventRow; body: Parsed<'PATCH /sessions/:id', 'body'> };
 

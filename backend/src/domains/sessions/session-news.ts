@@ -1,5 +1,5 @@
 import { links } from '@event-companion/contract/shared/links';
-import { clockRange, dayLabel, type EventZone, localDay } from '@event-companion/contract/shared/local-time';
+import { dayAndRange, type EventZone } from '@event-companion/contract/shared/local-time';
 import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { zoneOf } from '../../core/zones';
@@ -90,7 +90,7 @@ export async function effectsOf(context: Context, programme: Slot[], changes: Ch
 function noticeOf(change: Change, zone: EventZone): Notice {
   const { before, after } = change;
   const target = links.session(after.id);
-  const when = `${dayLabel(localDay(after.startsAt, zone))}, ${clockRange(after, zone)}`;
+  const when = dayAndRange(after, zone);
   if (after.cancelled) return { title: `${after.title} is cancelled`, body: `It was planned for ${when}.`, target };
   if (before.cancelled) return { title: `${after.title} is back on`, body: `${when} in ${after.room}.`, target };
   const parts = [isRetimed(change) && `New time: ${when}.`, before.room !== after.room && `New room: ${after.room}.`];

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { lt } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { DAY_MS } from '../../core/durations';
 import { signInFailed } from '../../core/refusal';
 import type { Signer } from '../../core/signing';
 import { spentSignIns } from './tables';
 
 /** Longer than any code or ID token is good for. */
-const REMEMBER_MS = 24 * 3_600_000;
+const REMEMBER_MS = DAY_MS;
 
 /** A nonce carries its own signature, so starting a sign-in writes nothing and any process can finish it. */
 export function newNonce(signer: Signer, random = randomBytes(16).toString('base64url')): string {

@@ -1,8 +1,7 @@
-import { type AnyPgColumn, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, time, uploadIndex } from '../../core/columns';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { primaryId, uploadIndex } from '../../core/columns';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
-import { sessions } from '../sessions/tables';
 
 export const speakers = pgTable(
   'speakers',
@@ -26,23 +25,3 @@ export const speakers = pgTable(
   (table) => [index().on(table.eventId), index().on(table.userId), uploadIndex(table.photoUrl)],
 );
 export type SpeakerRow = typeof speakers.$inferSelect;
-
-export const questions = pgTable(
-  'questions',
-  {
-    id: primaryId(),
-    eventId: uuid()
-      .notNull()
-      .references(() => events.id, { onDelete: 'cascade' }),
-    sessionId: uuid()
-      .notNull()
-      .references((): AnyPgColumn => sessions.id, { onDelete: 'cascade' }),
-    /** Null once the account is deleted: the question stays, anonymous. */
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    text: text().notNull(),
-    answer: text(),
-    hidden: boolean().notNull().default(false),
-    createdAt: time().notNull(),
-  },
-  (table) => [index().on(table.sessionId, table.createdAt, table.id), index().on(table.userId)],
-);

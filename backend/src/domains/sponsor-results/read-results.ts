@@ -4,13 +4,13 @@ import type { Measure } from '@event-companion/contract/shared/sponsorship';
 import { count, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
+import { DAY_MS } from '../../core/durations';
 import { zoneOf } from '../../core/zones';
 import type { EventRow } from '../events/tables';
 import { leads } from '../leads/tables';
 import { sponsorsOf } from '../sponsors/public';
 import { sponsorTouches } from './tables';
 
-const DAY_MS = 86_400_000;
 const MAX_PERIODS = 45;
 const MIN_HOURS = 8;
 

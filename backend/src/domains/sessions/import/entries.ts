@@ -3,7 +3,7 @@ import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
 import { compile } from 'html-to-text';
 import { z } from 'zod';
 import { invalid, parseInput, Refusal } from '../../../core/refusal';
-import { cleanCell } from '../../../core/table-import/grid';
+import { cleanCell } from '../../../core/table-import';
 import { mapInTurns } from '../../../core/turns';
 import { checkLength } from '../save-session';
 
@@ -47,8 +47,6 @@ export interface ProgrammeFile extends Pick<ProgrammeImport, 'layout' | 'dateQue
 }
 
 export const rowProblem = (message: string): Refusal => invalid({ row: message });
-
-export const oneLine = (text: string): string => cleanCell(text).replace(/\s+/g, ' ');
 
 const HTML =
   /<\/(p|div|span|a|b|i|u|em|strong|li|ul|ol|h[1-6]|code|pre|table|blockquote|sub|sup|script)>|<(p|br|hr|li)\s*\/?>|&(amp|nbsp|quot|lt|gt|#\d+);/i;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { cleanCell } from '../../../core/table-import/grid';
+import { cleanCell, oneLine } from '../../../core/table-import';
 import type { SessionWithSpeakers } from '../programme';
-import { type Entry, oneLine } from './entries';
+import { type Entry } from './entries';
 
 export const PARTS = [
   'title',

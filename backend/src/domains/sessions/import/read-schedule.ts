@@ -1,10 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { XMLParser } from 'fast-xml-parser';
-import { invalid, type Refusal } from '../../../core/refusal';
-import { decodeText } from '../../../core/table-import';
+import { decodeText, oneLine, unreadable } from '../../../core/table-import';
 import { mapInTurns } from '../../../core/turns';
 import { checkedZone, toInstant } from '../../../core/zones';
-import { oneLine, type ProgrammeFile, readableText, readEntries, rowProblem, type Source } from './entries';
+import { type ProgrammeFile, readableText, readEntries, rowProblem, type Source } from './entries';
 import { addDays, minutesOf, readDay, splitTime } from './written-times';
 
 /** frab, pretalx and Pentabarf agree on the names, but on little else, so every value is taken as it comes. */
@@ -25,8 +24,6 @@ interface Schedule {
   /** Some schedules keep biographies in a list of their own. */
   people: Node[];
 }
-
-const unreadable = (message: string): Refusal => invalid({ file: message });
 
 function fromJson(source: string): Schedule {
   let root: Node;

@@ -1,10 +1,19 @@
 import type { Parsed } from '@event-companion/contract';
 import { localDay } from '@event-companion/contract/shared/local-time';
+import { HOUR_MS } from '../../../core/durations';
 import { invalid } from '../../../core/refusal';
-import { commonSpelling, type ImportField, keyword, readTable, type TableRow } from '../../../core/table-import';
+import {
+  commonSpelling,
+  type ImportField,
+  keyword,
+  oneLine,
+  readTable,
+  type TableRow,
+  words,
+} from '../../../core/table-import';
 import { toInstant, zoneOf } from '../../../core/zones';
 import type { EventRow } from '../../events/tables';
-import { oneLine, type ProgrammeFile, readableText, readEntries, rowProblem } from './entries';
+import { type ProgrammeFile, readableText, readEntries, rowProblem } from './entries';
 import {
   addDays,
   bothReadings,
@@ -17,52 +26,50 @@ import {
   type WrittenTime,
 } from './written-times';
 
-const aliases = (list: string): string[] => list.split(', ');
-
 /** A column serves the first field that names it, so "Start" is the date only beside a column such as "Start time". */
 const FIELDS = {
   title: {
     label: 'Title',
     required: true,
-    aliases: aliases(
+    aliases: words(
       'session title, talk title, proposal title, session name, session, talk, name, subject, topic, título, titre, titel',
     ),
   },
   startsAt: {
     label: 'Start time',
     required: true,
-    aliases: aliases(
+    aliases: words(
       'start str, time start, starts at, time, start, starts, session start, begin, from, inicio, hora, début, beginn, start date',
     ),
     looksLike: (cell) => cell.includes(':') && splitTime(cell).clock !== undefined && cell.length < 30,
   },
   endsAt: {
     label: 'End time',
-    aliases: aliases('end str, time end, ends at, end, ends, session end, finish, until, to, fin, ende'),
+    aliases: words('end str, time end, ends at, end, ends, session end, finish, until, to, fin, ende'),
   },
-  date: { label: 'Date', aliases: aliases('start date, start, fecha, datum, data, day, weekday') },
+  date: { label: 'Date', aliases: words('start date, start, fecha, datum, data, day, weekday') },
   endDate: { label: 'End date' },
-  duration: { label: 'Duration', aliases: aliases('length, minutes, duración, durée, dauer') },
-  room: { label: 'Room', aliases: aliases('room name, location, hall, stage, venue, place, where, sala, salle, raum') },
-  track: { label: 'Track', aliases: aliases('stream, theme, category, symposium, ms title') },
+  duration: { label: 'Duration', aliases: words('length, minutes, duración, durée, dauer') },
+  room: { label: 'Room', aliases: words('room name, location, hall, stage, venue, place, where, sala, salle, raum') },
+  track: { label: 'Track', aliases: words('stream, theme, category, symposium, ms title') },
   speakers: {
     label: 'Speakers',
-    aliases: aliases(
+    aliases: words(
       'speaker, speaker names, speaker name, presenters, presenter, full name, authors, author, name, ponentes, ponente',
     ),
   },
-  description: { label: 'Description', aliases: aliases('abstract, summary, details, descripción, beschreibung') },
-  seats: { label: 'Seats', aliases: aliases('capacity, places, seat limit, plazas') },
+  description: { label: 'Description', aliases: words('abstract, summary, details, descripción, beschreibung') },
+  seats: { label: 'Seats', aliases: words('capacity, places, seat limit, plazas') },
   isBreak: { label: 'Break' },
   cancelled: { label: 'Cancelled', aliases: ['canceled'] },
-  id: { label: 'ID', aliases: aliases('guid, uid, session id, code') },
+  id: { label: 'ID', aliases: words('guid, uid, session id, code') },
 } satisfies Record<string, ImportField>;
 
 type Field = keyof typeof FIELDS;
 type Cells = TableRow<Field>['cells'];
 
 /** An end before its start is on the next day only if that makes a believable session, not a slip of the pen. */
-const LONGEST_OVERNIGHT_MS = 12 * 3_600_000;
+const LONGEST_OVERNIGHT_MS = 12 * HOUR_MS;
 
 function writtenTimes(cells: Cells): { start: WrittenTime; end: WrittenTime } {
   const [from, to] = (!cells.endsAt && splitRange(cells.startsAt)) || [cells.startsAt, cells.endsAt];

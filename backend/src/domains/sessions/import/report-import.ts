@@ -1,5 +1,5 @@
 import type { ImportChange } from '@event-companion/contract';
-import { clockRange, dayLabel, type EventZone, localDay } from '@event-companion/contract/shared/local-time';
+import { dayAndRange, type EventZone } from '@event-companion/contract/shared/local-time';
 import { sessionWarnings } from '@event-companion/contract/shared/session-warnings';
 import { zoneOf } from '../../../core/zones';
 import type { EventRow } from '../../events/tables';
@@ -13,7 +13,7 @@ const MAX_WARNINGS = 5;
 function shown(session: SessionWithSpeakers, zone: EventZone): Record<Part, string> {
   return {
     title: `“${session.title}”`,
-    time: `${dayLabel(localDay(session.startsAt, zone))}, ${clockRange(session, zone)}`,
+    time: dayAndRange(session, zone),
     room: session.room,
     track: session.track ?? 'no track',
     speakers: session.speakers.map(({ name }) => name).join('; ') || 'no speakers',

@@ -1,10 +1,10 @@
 import { dayLabel } from '@event-companion/contract/shared/local-time';
 import { fold } from '@event-companion/contract/shared/search';
+import { DAY_MS } from '../../../core/durations';
 import { rowProblem } from './entries';
 
 export type DateOrder = 'day-first' | 'month-first';
 
-const DAY_MS = 86_400_000;
 const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
 const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt', 'it', 'nl'];
 

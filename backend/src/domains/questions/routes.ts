@@ -3,7 +3,7 @@ import { links } from '@event-companion/contract/shared/links';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { only } from '../../core/database';
-import type { Caller, Request, Result } from '../../core/domain';
+import { type Caller, type Domain, handle, type Request, type Result } from '../../core/domain';
 import { type Page, paging } from '../../core/paging';
 import { conflict, forbidden, notFound } from '../../core/refusal';
 import { users } from '../accounts/tables';
@@ -11,12 +11,13 @@ import type { EventRow } from '../events/tables';
 import { notify, notifyEach } from '../notifications/public';
 import { findRegistration, notRegistered } from '../registrations/public';
 import { sessions, sessionSpeakers } from '../sessions/tables';
-import { questions, speakers } from './tables';
+import { speakers } from '../speakers/tables';
+import { questions } from './tables';
 
 type Viewer = Context & { user: Caller; event: EventRow };
-type Shown = Unparsed<'PATCH /questions/:id', 'output'> & { userId: string | null };
+type Shown = Unparsed<'PATCH /questions/:id', 'output'>;
 
-export async function listQuestions({ db, user }: Viewer, condition: SQL, cursor?: string): Promise<Page<Shown>> {
+async function listQuestions({ db, user }: Viewer, condition: SQL, cursor?: string): Promise<Page<Shown>> {
   const { after, orderBy, limit, toPage } = paging([questions.createdAt, questions.id], 'desc', cursor, 30);
   const isOrganizer = user.role === 'organizer';
   const speaks = sql<boolean>`exists (select from ${sessionSpeakers} link join ${speakers} s on s.id = link.speaker_id
@@ -53,7 +54,7 @@ async function announceQuestions(viewer: Viewer, sessionId: string): Promise<{ i
   return onStage;
 }
 
-export async function askQuestion(
+async function askQuestion(
   request: Request<'POST /sessions/:id/questions'>,
 ): Promise<Result<'POST /sessions/:id/questions'>> {
   const { db, body, event, params, user, now, services } = request;
@@ -78,7 +79,7 @@ export async function askQuestion(
   return findQuestion(request, id);
 }
 
-export async function answerQuestion(
+async function answerQuestion(
   request: Request<'PUT /questions/:id/answer'>,
 ): Promise<Result<'PUT /questions/:id/answer'>> {
   const { db, body, params, user } = request;
@@ -97,9 +98,25 @@ export async function answerQuestion(
   return { ...question, ...body };
 }
 
-export async function hideQuestion(request: Request<'PATCH /questions/:id'>): Promise<Result<'PATCH /questions/:id'>> {
+async function hideQuestion(request: Request<'PATCH /questions/:id'>): Promise<Result<'PATCH /questions/:id'>> {
   await request.db.update(questions).set(request.body).where(eq(questions.id, request.params.id));
   const question = await findQuestion(request, request.params.id);
   await announceQuestions(request, question.sessionId);
   return question;
 }
+
+export const questionsDomain: Domain = {
+  records: { questions },
+  handlers: [
+    handle('GET /sessions/:id/questions', (request) =>
+      listQuestions(request, eq(questions.sessionId, request.params.id), request.query.cursor),
+    ),
+    handle('GET /speakers/:id/questions', (request) => {
+      const theirs = sql`(select session_id from ${sessionSpeakers} where speaker_id = ${request.params.id})`;
+      return listQuestions(request, sql`${questions.sessionId} in ${theirs}`, request.query.cursor);
+    }),
+    handle('POST /sessions/:id/questions', askQuestion),
+    handle('PUT /questions/:id/answer', answerQuestion),
+    handle('PATCH /questions/:id', hideQuestion),
+  ],
+};
