@@ -33,7 +33,11 @@ const unreadCount = prepared('inbox_unread', (db) =>
     .where(unreadOf(sql.placeholder('userId'))),
 );
 
-export async function listInbox({ db, query, user }: Request<'GET /notifications'>): Promise<Result<'GET /notifications'>> {
+export async function listInbox({
+  db,
+  query,
+  user,
+}: Request<'GET /notifications'>): Promise<Result<'GET /notifications'>> {
   const userId = user.id;
   const rows = await (query.cursor ? inboxPage(db, userId, query.cursor) : firstPage(db).execute({ userId }));
   const page = inboxPaging().toPage(rows, (row) => [row.createdAt, row.id]);
@@ -50,4 +54,3 @@ export async function markRead(context: Context, userId: string, which?: SQL): P
   context.markStale([userId], '/notifications');
   return {};
 }
-
