@@ -19,6 +19,11 @@ test('an organizer works a form and the console by keyboard', async ({ server, o
   await keyboard.press('Space');
   await expect(page.getByRole('switch', { name: 'Break' })).toBeChecked();
 
+  await page.getByLabel('Ends').fill('2027-03-18T09:20');
+  await page.getByLabel('Starts').fill('');
+  await page.getByLabel('Starts').fill('2027-03-18T11:00');
+  await expect(page.getByLabel('Ends'), 'retyping the start keeps the length').toHaveValue('2027-03-18T11:20');
+
   const asked = page.waitForEvent('dialog');
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await (await asked).dismiss();

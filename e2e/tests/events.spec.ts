@@ -22,8 +22,10 @@ test('an organizer drafts and publishes an event, and only then do attendees see
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await page.getByLabel('Venue').fill('Chapter House');
-  await page.getByLabel('Starts').fill('2027-04-22T18:30');
   await page.getByLabel('Ends').fill('2027-04-22T21:00');
+  // A start that passes the end while it is typed leaves the end as it was chosen.
+  await page.getByLabel('Starts').fill('2027-04-28T18:30');
+  await page.getByLabel('Starts').fill('2027-04-22T18:30');
   await button(page, /^Time zone/).click();
   await page.getByRole('searchbox').fill('lisbon');
   await page.getByRole('radio', { name: 'Europe/Lisbon' }).click();

@@ -1,7 +1,7 @@
 import type { Event } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { wallClock } from '@event-companion/contract/shared/local-time';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DateTimeField } from '@/components/form/date-time-field';
 import { FormScreen } from '@/components/form/form-screen';
 import { PictureField } from '@/components/form/picture-field';
@@ -31,6 +31,8 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
     save.error,
   );
   const { values } = form;
+  // A start pushes the end ahead of it, but only while it lies there: typing passes through other dates.
+  const [chosenEnd, setChosenEnd] = useState(values.endsAt);
   const zones = [...new Set([values.timezone, ...(useTimezones().data ?? [])])];
 
   function submit(): Promise<Event | undefined> {
@@ -67,9 +69,16 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
       <DateTimeField
         label="Starts"
         {...form.field('startsAt')}
-        onChange={(startsAt) => form.set({ startsAt, endsAt: values.endsAt < startsAt ? startsAt : values.endsAt })}
+        onChange={(startsAt) => form.set({ startsAt, endsAt: chosenEnd < startsAt ? startsAt : chosenEnd })}
       />
-      <DateTimeField label="Ends" {...form.field('endsAt')} />
+      <DateTimeField
+        label="Ends"
+        {...form.field('endsAt')}
+        onChange={(endsAt) => {
+          form.set({ endsAt });
+          setChosenEnd(endsAt);
+        }}
+      />
       <SelectField
         label="Time zone"
         hint="Everyone sees the event's times in this zone."

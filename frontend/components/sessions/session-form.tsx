@@ -1,7 +1,7 @@
 import type { Event, Session } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { wallClock } from '@event-companion/contract/shared/local-time';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { CheckField } from '@/components/form/check-field';
 import { DateTimeField } from '@/components/form/date-time-field';
 import { FormScreen } from '@/components/form/form-screen';
@@ -89,6 +89,13 @@ export function SessionForm({ event, session, copy }: Props): ReactNode {
     save.error,
   );
   const { values } = form;
+  // A browser reports an empty start between the digits of a typed one, from which no length can be told.
+  const [lastStart, setLastStart] = useState(values.startsAt);
+
+  function moveStart(startsAt: string): void {
+    form.set({ startsAt, endsAt: endAfter(startsAt, { startsAt: lastStart, endsAt: values.endsAt }) });
+    if (startsAt) setLastStart(startsAt);
+  }
 
   function saved(): void {
     toast(editing ? 'Session saved' : 'Session added');
@@ -114,7 +121,7 @@ export function SessionForm({ event, session, copy }: Props): ReactNode {
         label="Starts"
         hint={`Times are in ${event.timezone.replaceAll('_', ' ')}.`}
         {...form.field('startsAt')}
-        onChange={(startsAt) => form.set({ startsAt, endsAt: endAfter(startsAt, values) })}
+        onChange={moveStart}
       />
       <DateTimeField label="Ends" {...form.field('endsAt')} />
       <SuggestingField label="Room" used={programme.map(({ room }) => room)} {...form.field('room')} />
