@@ -20,9 +20,7 @@ export function DoorRow({ title, facts, children }: Props): ReactNode {
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {dotted(...facts)}
-        </Text>
+        <Text variant="secondary">{dotted(...facts)}</Text>
       </Column>
       {children}
     </Row>

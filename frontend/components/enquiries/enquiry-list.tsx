@@ -3,10 +3,11 @@ import { links } from '@event-companion/contract/shared/links';
 import { dayAndTime } from '@event-companion/contract/shared/local-time';
 import { TIER_NAMES } from '@event-companion/contract/shared/sponsorship';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/shell/screen';
 import { Card } from '@/components/ui/card';
 import { Chips } from '@/components/ui/choices';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useEnquiries } from '@/hooks/use-enquiries';
@@ -20,10 +21,10 @@ function EnquiryRow({ enquiry, event }: { enquiry: Enquiry; event: Event }): Rea
   const facts = [enquiry.contactName, enquiry.tier && TIER_NAMES[enquiry.tier], dayAndTime(enquiry.createdAt, event)];
   return (
     <Card label={`${enquiry.company}, ${enquiry.status}`} onPress={() => goTo(links.enquiry(enquiry.id))}>
-      <Row>
-        <Column grow>
-          <Text variant="heading">{enquiry.company}</Text>
-        </Column>
+      <Row wrap>
+        <Text variant="heading" style={styles.company}>
+          {enquiry.company}
+        </Text>
         <EnquiryStatus enquiry={enquiry} />
       </Row>
       <Text variant="secondary">{dotted(...facts)}</Text>
@@ -55,3 +56,5 @@ export function EnquiryList({ event }: { event: Event }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ company: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });

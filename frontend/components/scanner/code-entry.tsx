@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { useWide } from '@/hooks/use-wide';
 
 interface Props {
   /** Resolve to false to keep the text, so that a slip can be corrected. */
@@ -21,6 +22,7 @@ export function CodeEntry({
   submitLabel = 'Use code',
   busy,
 }: Props): ReactNode {
+  const wide = useWide();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
 
@@ -46,6 +48,8 @@ export function CodeEntry({
         placeholder="K7QM-4XD2"
         maxLength={300}
         enterKeyHint="go"
+        // At a desk the cursor stays for the next code. On a phone the keyboard makes way for the verdict.
+        blurOnSubmit={!wide}
         onSubmitEditing={submit}
       />
       <Button look="secondary" label={submitLabel} busy={busy} onPress={submit} />
