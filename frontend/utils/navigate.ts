@@ -1,10 +1,10 @@
 import { type Href, router } from 'expo-router';
-import { Platform } from 'react-native';
+import { addressPath } from '@/services/browser';
 
 const TAB_PATH = /^\/(my-agenda|credential|connections|console)?(\?|$)/;
 
 /** In a browser, the screen that the page was loaded on, until a tab is opened. */
-let entry = Platform.OS === 'web' ? location.pathname : undefined;
+let entry = addressPath();
 
 /** Opens any path of the app. A tab is returned to, so that the stack never holds the tabs twice. */
 export function goTo(path: string): void {
@@ -33,7 +33,7 @@ function screenAbove(path: string): string {
 
 /** A screen opened from a link, or reloaded, has at most the tabs behind it. In the console, Back then leads up. */
 export function goBack(): void {
-  if (entry?.startsWith('/console/') && entry === location.pathname) returnTo((entry = screenAbove(entry)));
+  if (entry?.startsWith('/console/') && entry === addressPath()) returnTo((entry = screenAbove(entry)));
   else if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -2,7 +2,7 @@ import type { Event } from '@event-companion/contract';
 import { readCode } from '@event-companion/contract/shared/codes';
 import { fold, hasWords, searchWords } from '@event-companion/contract/shared/search';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { SearchField } from '@/components/form/search-field';
 import { Scanner } from '@/components/scanner/scanner';
 import { VerdictBanner } from '@/components/scanner/verdict-banner';
@@ -15,6 +15,7 @@ import { useIsOrganizer } from '@/hooks/use-account';
 import { type Match, useDoor, useDoorSearch, useDoorStatus, useUndo } from '@/hooks/use-door';
 import { useVerdict } from '@/hooks/use-verdict';
 import { useWide } from '@/hooks/use-wide';
+import { hasRealKeyboard } from '@/services/browser';
 import { liveSocket } from '@/services/live';
 import { refresh } from '@/services/query-client';
 import { confirm } from '@/stores/confirm';
@@ -34,8 +35,6 @@ const CLOSED: Partial<Record<Event['status'], string>> = {
 };
 /** What a hand scanner is in the middle of typing. It must not be sent as a search, which would put a code in an address. */
 const SIGNED_CODE_SO_FAR = /^(EC[CRB][A-Z2-7]*|ec[crb][a-z2-7]{14,}|https?:.*)$/;
-
-const hasRealKeyboard = (): boolean => Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
 
 /** The door: a camera that stays open, the verdict, and one box for everything that the camera cannot do. */
 export function CheckInDesk({ event }: { event: Event }): ReactNode {
