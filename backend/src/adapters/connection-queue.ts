@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** After this many urgent pieces in a row an ordinary one goes, so that a flood of scans cannot stop everything else. */
-export const MOST_URGENT_IN_A_ROW = 30;
+export const MOST_URGENT_IN_A_ROW = 9;
 
 export type Lane = 'urgent' | 'ordinary';
 

@@ -85,7 +85,20 @@ test('an urgent request that arrives behind a queue waits only for the transacti
   expect(await takeNotes()).toEqual([1, 2, 101, 102, 103, 3, 4]);
 });
 
+test('an urgent statement is prepared once, outlives an error, and is synced to the disk', async () => {
+  const insert = (n: number) => database.urgentDb.execute(sql`insert into notes values (6 / ${n})`);
+  await expect(insert(0)).rejects.toMatchObject({ cause: { code: '22012' } });
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  await insert(2);
+  expect(fsync).toHaveBeenCalled();
+  fsync.mockRestore();
+  expect(await takeNotes()).toEqual([3]);
+  expect(await valueOf(`select count(*)::int from pg_prepared_statements where statement like '%6 /%'`)).toBe(1);
+});
+
 test('a flood of urgent requests still lets other work through', async () => {
+  // An ordinary piece ends any run of urgent ones.
+  await database.db.execute(sql`delete from notes`);
   const flood = Array.from({ length: 2 * MOST_URGENT_IN_A_ROW }, () => note([1], { urgent: true }));
   await Promise.all([...flood, note([2])]);
   expect((await takeNotes()).indexOf(2)).toBe(MOST_URGENT_IN_A_ROW);
