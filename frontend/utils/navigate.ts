@@ -6,12 +6,20 @@ const TAB_PATH = /^\/(my-agenda|credential|connections|console)?(\?|$)/;
 /** In a browser, the screen that the page was loaded on, until a tab is opened. */
 let entry = addressPath();
 
+function showTab(path: string): void {
+  if (router.canDismiss()) router.dismissTo(path as Href);
+  else router.navigate(path as Href);
+}
+
 /** Opens any path of the app. A tab is returned to, so that the stack never holds the tabs twice. */
 export function goTo(path: string): void {
   if (!TAB_PATH.test(path)) return router.push(path as Href);
   entry = undefined;
-  if (router.canDismiss()) router.dismissTo(path as Href);
-  else router.navigate(path as Href);
+  const inBrowser = addressPath() !== undefined;
+  if (!inBrowser || path === '/' || !router.canDismiss()) return showTab(path);
+  // In one step the tab would take the place of Events in the browser's history, and Back would leave the app.
+  router.dismissAll();
+  setTimeout(() => showTab(path));
 }
 
 /** Opens a path in place of the current screen, as after a form is saved. */
