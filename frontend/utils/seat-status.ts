@@ -47,6 +47,7 @@ export function seatStatus(session: SeatSession, event: EventSummary, own: OwnAg
 
   let offer: SeatStatus['offer'];
   if (!entry) offer = open ? 'reserve' : undefined;
+  else if (eventStatus === 'cancelled') offer = undefined;
   else if (entry.position) offer = 'leave';
   else if (entry.booking?.status === 'reserved' && (session.cancelled || now < Date.parse(session.startsAt)))
     offer = 'cancel';

@@ -73,7 +73,7 @@ export function SessionStop({
   last,
 }: StopProps & { entry: AgendaEntry; session: SeatSession; upNext: boolean }): ReactNode {
   const inTheWay = clashesWith(session, useOwnAgenda()).map((held) => held.session.title);
-  const held = !entry.position && !session.cancelled;
+  const held = !entry.position && !session.cancelled && event.status !== 'cancelled';
   const running = held && Date.parse(session.startsAt) <= now && now < Date.parse(session.endsAt);
   return (
     <OnRail time={clockTime(session.startsAt, event)} running={running} last={last}>

@@ -50,7 +50,7 @@ function Entry({ entry, now }: { entry: Notification; now: number }): ReactNode 
           <Text variant="strong">{title}</Text>
           <Text>{body}</Text>
           <Row wrap>
-            <Text variant="secondary">
+            <Text variant="secondary" style={styles.time}>
               {deviceDay(createdAt, now)}, {deviceClock(createdAt)}
             </Text>
             {unread && <Badge label="New" />}
@@ -98,6 +98,7 @@ export function Inbox(): ReactNode {
 
 const styles = StyleSheet.create({
   entry: { alignItems: 'flex-start' },
+  time: { flexShrink: 1 },
   unread: { backgroundColor: colors.mint, paddingLeft: 11 },
   disc: {
     width: 44,

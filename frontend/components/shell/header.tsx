@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   stripe: { height: 6, backgroundColor: colors.coral },
   title: { flexGrow: 1, flexShrink: 1 },
   // Keeps a tab's title in the middle beside an action, until the title needs the room.
-  counterweight: { width: layout.touch, flexShrink: 1000 },
+  counterweight: { flexGrow: 1000, maxWidth: layout.touch },
   wideBack: { marginLeft: -space.md },
   target: { width: layout.touch, height: layout.touch, alignItems: 'center', justifyContent: 'center' },
 });
