@@ -20,8 +20,7 @@ export default defineConfig({
         test: {
           ...common,
           name: 'shared',
-          include: ['src/**/*.test.ts', '../contract/src/**/*.test.ts'],
-          exclude: ISOLATED,
+          include: ['src/**/*.test.ts', '../contract/src/**/*.test.ts', ...ISOLATED.map((files) => `!${files}`)],
           isolate: false,
           restoreMocks: true,
         },
