@@ -7,6 +7,7 @@ import { DAY_MS } from '../../core/durations';
 import { conflict, invalid } from '../../core/refusal';
 import { checkedZone, toInstant, zoneOf } from '../../core/zones';
 import { reconsiderPassedOver } from '../bookings/public';
+import { removeUnusedMedia } from '../media/public';
 import { notify, registrantIds } from '../notifications/public';
 import { admitWaiting, tellImported, tellWaitingOfCancellation } from '../registrations/public';
 import { lockEvent, presentEvent } from './public';
@@ -78,6 +79,7 @@ export async function changeEvent(request: Request<'PATCH /events/:id'>): Promis
       .returning(),
   );
 
+  if (after.coverUrl !== before.coverUrl) await removeUnusedMedia(request, before.coverUrl);
   const registrants = await registrantIds(request, params.id);
   if (news) await notify(request, registrants, { ...news, target: links.event(params.id) });
   if (before.status === 'draft') await tellImported(request, after, registrants);

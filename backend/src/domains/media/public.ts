@@ -31,8 +31,8 @@ async function removeMedia(context: Context, names: string[]): Promise<void> {
 }
 
 /** Deletes those of these uploads that no record refers to any more. */
-export async function removeUnusedMedia(context: Context, urls: string | string[]): Promise<void> {
-  const candidates = [urls].flat();
+export async function removeUnusedMedia(context: Context, urls: string | null | (string | null)[]): Promise<void> {
+  const candidates = [urls].flat().filter((url) => url !== null);
   if (candidates.length === 0) return;
   const used = await usedAmong(context, candidates);
   await removeMedia(context, candidates.filter((url) => !used.has(url)).map(nameIn));

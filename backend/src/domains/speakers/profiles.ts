@@ -107,6 +107,7 @@ export async function changeSpeaker(request: Request<'PATCH /speakers/:id'>): Pr
   const userId = await linkedPerson(request, { id: before.id, name: name ?? before.name });
   const bioEdited = before.bioEdited || (bio !== undefined && bio !== before.bio);
   await db.update(speakers).set({ name, bio, photoUrl, socials, userId, bioEdited }).where(eq(speakers.id, params.id));
+  if (photoUrl !== undefined) await removeUnusedMedia(request, before.photoUrl);
   if (changesIdentity) {
     announceLinks(request, [before.userId, userId]);
     await reconsiderPassedOver(request);
@@ -121,6 +122,10 @@ export async function deleteSpeaker(request: Request<'DELETE /speakers/:id'>): P
   announceLinks(
     request,
     gone.map((speaker) => speaker.userId),
+  );
+  await removeUnusedMedia(
+    request,
+    gone.map((speaker) => speaker.photoUrl),
   );
   await reconsiderPassedOver(request);
   return {};

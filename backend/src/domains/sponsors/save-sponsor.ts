@@ -5,7 +5,7 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { forbidden, invalid, notFound } from '../../core/refusal';
 import { lockEvent } from '../events/public';
-import { findMedia } from '../media/public';
+import { findMedia, removeUnusedMedia } from '../media/public';
 import { measureLogo } from './logo-look';
 import { settlePlacements } from './placements';
 import { presentPage } from './present-page';
@@ -41,6 +41,12 @@ async function checkUploads(
 function announce(context: Context, { id, eventId }: SponsorRow): void {
   context.markStale(`event:${eventId}`, `/events/${eventId}/sponsor*`, `/sponsors/${id}`);
 }
+
+const uploadsOf = ({ logoUrl, bannerUrl, brochures }: SponsorRow): (string | null)[] => [
+  logoUrl,
+  bannerUrl,
+  ...brochures.map(({ url }) => url),
+];
 
 export async function createSponsor(
   context: Context,
@@ -78,6 +84,7 @@ export async function changeSponsor(request: Request<'PATCH /sponsors/:id'>): Pr
 
   const values = { name: before.name, ...page, ...(await checkUploads(request, body, before)) };
   const sponsor = only(await db.update(sponsors).set(values).where(eq(sponsors.id, before.id)).returning());
+  await removeUnusedMedia(request, uploadsOf(before));
   if (changesTeam) await setRepresentatives(request, request.event, sponsor, team);
   if (sponsor.name !== before.name) request.markStale(current, '/me');
   announce(request, sponsor);
@@ -91,6 +98,7 @@ export async function removeSponsor(request: Request<'DELETE /sponsors/:id'>): P
   if (!sponsor) throw notFound();
   await setRepresentatives(request, event, sponsor, []);
   await db.delete(sponsors).where(eq(sponsors.id, sponsor.id));
+  await removeUnusedMedia(request, uploadsOf(sponsor));
   await settlePlacements(request, event.id);
   announce(request, sponsor);
   return {};

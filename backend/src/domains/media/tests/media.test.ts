@@ -2,6 +2,7 @@ import { MAX_UPLOAD_BYTES } from '@event-companion/contract/shared/media';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../../testing';
+import { picture } from '../../../../testing/picture';
 
 const server = serverForFile();
 const upload = (name: string, content: Uint8Array | string, kind?: 'logo' | 'document') =>
@@ -41,4 +42,28 @@ test('what is not a picture, or is too large, is refused clearly', async () => {
     code: 'TOO_LARGE',
     message: 'The file is larger than 25 MB.',
   });
+});
+
+test('a cover, speaker photo or sponsor file that is replaced or removed can no longer be read', async () => {
+  const { organizer } = server;
+  const newPicture = async () => (await upload('a.jpg', await picture())).body.url;
+  const statuses = (...urls: string[]) => Promise.all(urls.map(async (url) => (await download(url)).status));
+  const [coverUrl, photoUrl, logoUrl, bannerUrl, later] = await Promise.all(Array.from({ length: 5 }, newPicture));
+  const brochure = (await upload('prices.txt', 'Prices', 'document')).body.url;
+  const params = { id: (await server.createEvent({ coverUrl })).id };
+  const speaker = await organizer.ok('POST /events/:id/speakers', { params, body: { name: 'Marta', photoUrl } });
+  const sponsor = await organizer.ok('POST /events/:id/sponsors', {
+    params,
+    body: { name: 'Nordvek', tier: 'gold', logoUrl, bannerUrl, brochures: [{ title: 'Prices', url: brochure }] },
+  });
+
+  await organizer.ok('PATCH /events/:id', { params, body: { coverUrl: null } });
+  await organizer.ok('PATCH /speakers/:id', { params: { id: speaker.id }, body: { photoUrl: later } });
+  await organizer.ok('PATCH /sponsors/:id', { params: { id: sponsor.id }, body: { brochures: [] } });
+  expect(await statuses(coverUrl, photoUrl, brochure)).toEqual([404, 404, 404]);
+  expect(await statuses(later, logoUrl, bannerUrl)).toEqual([200, 200, 200]);
+
+  await organizer.ok('DELETE /speakers/:id', { params: { id: speaker.id } });
+  await organizer.ok('DELETE /sponsors/:id', { params: { id: sponsor.id } });
+  expect(await statuses(later, logoUrl, bannerUrl)).toEqual([404, 404, 404]);
 });
