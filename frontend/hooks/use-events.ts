@@ -2,6 +2,7 @@ import type { Body, Event, Reply } from '@event-companion/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { keyOf, queryClient, updateReply } from '@/services/query-client';
+import { takesRegistrations } from '@/utils/event-status';
 import {
   type Action,
   type ApiAction,
@@ -12,6 +13,7 @@ import {
   useApiQuery,
 } from './use-api';
 import { useSignal, useTopic } from './use-live';
+import { useNow } from './use-now';
 
 export function useEvents(): Loadable<Event[]> {
   return useApiList('GET /events', {}, { saved: 'cache' });
@@ -47,6 +49,12 @@ export function useEvent(id: string): Loadable<Event> {
   ).data?.find((item) => item.id === id);
   useLivePlaces(id);
   return needsListed ? { ...event, data: listed } : event;
+}
+
+/** Whether to offer registering, which an event that has ended or was cancelled would refuse. */
+export function useTakesRegistrations(id: string): boolean {
+  const [event, now] = [useEvent(id).data, useNow()];
+  return event !== undefined && takesRegistrations(event, now);
 }
 
 export function useTimezones(): Loadable<string[]> {

@@ -8,6 +8,8 @@ const FEW_SEATS = 10;
 
 export interface SeatStatus {
   entry: AgendaEntry | undefined;
+  /** The session is, or its event. */
+  cancelled: boolean;
   clashes: AgendaEntry[];
   /** Most important first. */
   badges: BadgeProps[];
@@ -52,5 +54,5 @@ export function seatStatus(session: SeatSession, event: EventSummary, own: OwnAg
   else if (entry.booking?.status === 'reserved' && (session.cancelled || now < Date.parse(session.startsAt)))
     offer = 'cancel';
 
-  return { entry, clashes, badges, offer, verb: eventStatus === 'live' ? 'Enrol' : 'Reserve' };
+  return { entry, cancelled, clashes, badges, offer, verb: eventStatus === 'live' ? 'Enrol' : 'Reserve' };
 }

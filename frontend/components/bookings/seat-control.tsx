@@ -64,7 +64,6 @@ export function SeatButton({
 }
 
 function timingBadge(session: SeatSession, now: number, upNext?: boolean): BadgeProps[] {
-  if (session.cancelled) return [];
   if (now >= Date.parse(session.endsAt)) return session.isBreak ? [] : [{ tone: 'neutral', label: 'Ended' }];
   if (now >= Date.parse(session.startsAt)) return [{ icon: 'radio-button-on', label: 'Now' }];
   return upNext ? [{ label: 'Up next' }] : [];
@@ -81,7 +80,7 @@ interface BadgesProps {
 export function SeatBadges({ session, status, now, upNext, grow }: BadgesProps): ReactNode {
   return (
     <Row wrap grow={grow} gap="xs">
-      {[...status.badges, ...timingBadge(session, now, upNext)].map((badge) => (
+      {[...status.badges, ...(status.cancelled ? [] : timingBadge(session, now, upNext))].map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}
     </Row>

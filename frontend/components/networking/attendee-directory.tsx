@@ -11,6 +11,7 @@ import { List } from '@/components/ui/list';
 import { Empty } from '@/components/ui/states';
 import { useMe } from '@/hooks/use-account';
 import { useDebounced } from '@/hooks/use-debounced';
+import { useTakesRegistrations } from '@/hooks/use-events';
 import { useListedAttendees } from '@/hooks/use-networking';
 import { goTo } from '@/utils/navigate';
 import { PersonLine } from './person-line';
@@ -36,6 +37,7 @@ export function AttendeeDirectory({ eventId }: { eventId: string }): ReactNode {
   const { networkingVisible } = useMe();
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());
+  const open = useTakesRegistrations(eventId);
   const people = useListedAttendees(eventId, q);
   if (people.error?.code === 'NOT_REGISTERED')
     return (
@@ -44,7 +46,11 @@ export function AttendeeDirectory({ eventId }: { eventId: string }): ReactNode {
           icon="people-outline"
           title={people.error.message}
           message="Networking is for the people who take part."
-          action={{ label: 'Register', onPress: () => goTo(links.register(eventId, links.networking(eventId))) }}
+          action={
+            open
+              ? { label: 'Register', onPress: () => goTo(links.register(eventId, links.networking(eventId))) }
+              : undefined
+          }
         />
       </Screen>
     );

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { Spinner } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
+import { useTakesRegistrations } from '@/hooks/use-events';
 import { useOnline } from '@/hooks/use-live';
 import { useQueuedResponse } from '@/hooks/use-poll-queue';
 import { usePollClock } from '@/hooks/use-polls';
@@ -48,15 +49,18 @@ function OwnAnswers({
 
 function RegisterFirst({ poll: { id, eventId } }: { poll: Poll }): ReactNode {
   const { data, error } = useMyRegistrations();
+  const open = useTakesRegistrations(eventId);
   if (!data && !error) return <Spinner />;
   return (
     <Banner
       tone="tag"
       icon="ticket-outline"
       title="For registered attendees"
-      message="Register for the event to answer."
+      message={open ? 'Register for the event to answer.' : 'Only people who registered for the event can answer.'}
     >
-      <Button look="secondary" label="Register" onPress={() => goTo(links.register(eventId, links.poll(id)))} />
+      {open && (
+        <Button look="secondary" label="Register" onPress={() => goTo(links.register(eventId, links.poll(id)))} />
+      )}
     </Banner>
   );
 }
