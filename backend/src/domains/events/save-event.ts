@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { links } from '@event-companion/contract/shared/links';
 import { timeSpan } from '@event-companion/contract/shared/local-time';
 import { eq } from 'drizzle-orm';
@@ -14,6 +15,8 @@ import { lockEvent, presentEvent } from './public';
 import { type EventRow, events } from './tables';
 
 const MAX_LENGTH_MS = 366 * DAY_MS;
+/** Each credential carries its own copy of these. Whatever is news to registrants is among them. */
+const ON_CREDENTIAL = ['title', 'venue', 'startsAt', 'endsAt', 'timezone', 'status'] as const;
 
 type Schedule = Pick<EventRow, 'startsAt' | 'endsAt' | 'timezone'>;
 
@@ -80,13 +83,13 @@ export async function changeEvent(request: Request<'PATCH /events/:id'>): Promis
   );
 
   if (after.coverUrl !== before.coverUrl) await removeUnusedMedia(request, before.coverUrl);
-  const registrants = await registrantIds(request, params.id);
+  const concernsRegistrants = ON_CREDENTIAL.some((field) => !isDeepStrictEqual(before[field], after[field]));
+  const registrants = concernsRegistrants ? await registrantIds(request, params.id) : [];
   if (news) await notify(request, registrants, { ...news, target: links.event(params.id) });
   if (before.status === 'draft') await tellImported(request, after, registrants);
   if (after.status === 'cancelled' && before.status !== 'cancelled') await tellWaitingOfCancellation(request, after);
   if (after.status !== before.status) await reconsiderPassedOver(request);
   const admitted = await admitWaiting(request, after);
-  // Each credential carries its own copy of the event.
   request.markStale(registrants, '/me/registrations');
   request.markStale(`event:${params.id}`, '/events', `/events/${params.id}`);
   return presentEvent({ ...after, placesTaken: after.placesTaken + admitted }, now);

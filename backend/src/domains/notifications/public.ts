@@ -13,25 +13,23 @@ export interface Notice {
   aboutUserId?: string;
 }
 
-/** Writes each person's own notice in one statement of the change's transaction, and wakes their apps after commit. */
-export async function notifyEach(context: Context, notices: (Notice & { userId: string })[]): Promise<void> {
-  if (notices.length === 0) return;
+/** Writes each notice for its people in one statement of the change's transaction, and wakes their apps after commit. */
+export async function notifyEach(
+  context: Context,
+  notices: (Notice & { userIds: readonly string[] })[],
+): Promise<void> {
+  const everybody = notices.flatMap((notice) => notice.userIds);
+  if (everybody.length === 0) return;
   await context.db.execute(sql`
     insert into ${notifications} (user_id, about_user_id, title, body, target, created_at)
-    select "userId", "aboutUserId", title, body, target, ${context.now.toISOString()}
+    select unnest("userIds"), "aboutUserId", title, body, target, ${context.now.toISOString()}
     from json_to_recordset(${JSON.stringify(notices)}::text::json)
-      as notice("userId" uuid, "aboutUserId" uuid, title text, body text, target text)`);
-  context.markStale(
-    notices.map((notice) => notice.userId),
-    '/notifications',
-  );
+      as notice("userIds" uuid[], "aboutUserId" uuid, title text, body text, target text)`);
+  context.markStale(everybody, '/notifications');
 }
 
 export function notify(context: Context, userIds: readonly string[], notice: Notice): Promise<void> {
-  return notifyEach(
-    context,
-    [...new Set(userIds)].map((userId) => ({ ...notice, userId })),
-  );
+  return notifyEach(context, [{ ...notice, userIds: [...new Set(userIds)] }]);
 }
 
 /** Everyone whose registration for the event is not cancelled. People imported into a draft hear nothing of it. */

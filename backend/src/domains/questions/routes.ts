@@ -72,7 +72,7 @@ async function askQuestion(
     request,
     (await announceQuestions(request, session.id)).flatMap(({ id: speakerId, userId }) =>
       userId && userId !== user.id && event.status !== 'draft'
-        ? { ...notice, userId, target: links.speaker(speakerId) }
+        ? { ...notice, userIds: [userId], target: links.speaker(speakerId) }
         : [],
     ),
   );

@@ -121,14 +121,16 @@ export async function tellRegistrants(
   if (!first) return;
   const effects = await effectsOf(context, programme, news);
   const single = news.length === 1 ? noticeOf(first, zoneOf(event)) : undefined;
-  const notices = (await registrantIds(context, event.id)).map((userId) => {
-    const { own = [], newClash } = effects.get(userId) ?? {};
+  const tell = (userIds: string[], { own, newClash }: Effect): Notice & { userIds: string[] } => {
     const notice = single ?? summaryOf(event, news, own);
     const warning =
       newClash && ` “${newClash[0].title}” now clashes with “${newClash[1].title}”. Choose which to keep.`;
-    return { ...notice, userId, body: notice.body + (warning ?? '') };
-  });
-  await notifyEach(context, notices);
+    return { ...notice, userIds, body: notice.body + (warning ?? '') };
+  };
+  const registrants = new Set(await registrantIds(context, event.id));
+  const affected = [...effects].flatMap(([userId, effect]) => (registrants.has(userId) ? tell([userId], effect) : []));
+  const others = [...registrants].filter((userId) => !effects.has(userId));
+  await notifyEach(context, [...affected, tell(others, { own: [] })]);
   // Their reminders must follow even while no screen of this event is open.
   context.markStale([...effects.keys()], '/me/agenda');
 }

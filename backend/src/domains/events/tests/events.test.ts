@@ -96,3 +96,18 @@ test('the list pages without gaps or repeats, and refuses a made-up cursor', asy
   expect(second.items.length).toBeGreaterThanOrEqual(5);
   expect((await server.organizer.call('GET /events', { query: { cursor: 'nonsense' } })).status).toBe(422);
 });
+
+test('credentials are read again after a change that they show, and after no other', async () => {
+  const event = await server.createEvent();
+  const ana = await server.attendee(event);
+  const socket = await ana.connect();
+  const stale: string[] = [];
+  socket.on('stale', ({ paths }) => stale.push(...paths));
+  const change = (body: object) => server.organizer.ok('PATCH /events/:id', { params: { id: event.id }, body });
+
+  await change({ description: 'Now with lunch.', capacity: 900 });
+  await ana.ok('POST /notifications/read');
+  await change({ title: 'Renamed' });
+  await expect.poll(() => stale).toEqual(['/notifications', '/me/registrations']);
+  socket.close();
+});
