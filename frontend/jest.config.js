@@ -11,7 +11,7 @@ const project = (platform) => ({
     '^socket.io-client$': require.resolve('socket.io-client'),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|@noble|expo|@expo|@react-navigation|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|@noble|@scure|expo|@expo|@react-navigation|standard-navigation))',
   ],
 });
 
