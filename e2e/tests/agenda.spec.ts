@@ -221,3 +221,11 @@ test('the agenda, Mine and a session never opened are readable offline', async (
   await expect(shown(page, 'Why plans fail.')).toBeVisible();
   await expect(button(page, 'Cancel reservation')).toBeVisible();
 });
+
+test('on a wide screen the chips wrap, so a mouse reaches every track', async ({ server, open }) => {
+  const scene = await Scene.open(server);
+  const tracks = [...'ABCDEFGH'].map((letter) => `Leading projects and programmes, ${letter}`);
+  for (const track of tracks) await scene.add(track, '10:00', '11:00', { track, room: track });
+  const page = await open(await scene.holder(), agendaOf(scene), { viewport: LAPTOP });
+  for (const track of tracks) await expect(chip(page, track)).toBeInViewport({ ratio: 1 });
+});

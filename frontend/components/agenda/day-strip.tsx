@@ -3,6 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Segmented } from '@/components/ui/choices';
 import { Heading } from '@/components/ui/text';
+import { hasRealKeyboard } from '@/services/browser';
 import { radius } from '@/styles/tokens';
 
 /** About what one day takes. */
@@ -24,7 +25,7 @@ export function DayStrip({ days, value, onChange }: Props): ReactNode {
     <ScrollView
       ref={scroller}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={hasRealKeyboard()}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={reveal}
       style={[styles.strip, styles.rounded]}

@@ -1,8 +1,9 @@
 import { dayLabel } from '@event-companion/contract/shared/local-time';
 import { fold, hasWords, searchWords } from '@event-companion/contract/shared/search';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/form/search-field';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Chip } from '@/components/ui/choices';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
@@ -10,7 +11,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Agenda } from '@/hooks/use-agenda';
-import { useWide } from '@/hooks/use-wide';
 import { layout, radius, space } from '@/styles/tokens';
 import type { Track } from '@/utils/programme-index';
 
@@ -62,7 +62,6 @@ export function FilterChips({ agenda }: { agenda: Agenda }): ReactNode {
   const { programme, filter, narrow, mineCount, searching } = agenda;
   const { day, mine, track } = filter;
   const [picking, setPicking] = useState(false);
-  const wide = useWide();
   const offered = programme.tracks.filter(({ name, days }) => name === track || searching || days.includes(day));
   const many = offered.length > MOST_CHIPS;
 
@@ -73,13 +72,7 @@ export function FilterChips({ agenda }: { agenda: Agenda }): ReactNode {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.scroller, !wide && styles.bleeds]}
-        contentContainerStyle={[styles.chips, !wide && styles.gutters]}
-      >
+      <ChipRow bleeds style={styles.chips}>
         <Chip label="All" selected={!mine && !track} onPress={() => narrow({ mine: false, track: undefined })} />
         <Chip
           label={mineCount > 0 ? `Mine · ${mineCount}` : 'Mine'}
@@ -104,7 +97,7 @@ export function FilterChips({ agenda }: { agenda: Agenda }): ReactNode {
             />
           ))
         )}
-      </ScrollView>
+      </ChipRow>
       {picking && (
         <TrackPicker tracks={programme.tracks} value={track} onPick={pick} onClose={() => setPicking(false)} />
       )}
@@ -113,10 +106,7 @@ export function FilterChips({ agenda }: { agenda: Agenda }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  bleeds: { marginHorizontal: -space.lg },
-  gutters: { paddingHorizontal: space.lg },
-  chips: { gap: space.sm, paddingBottom: space.sm },
+  chips: { paddingBottom: space.sm },
   track: { minHeight: layout.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
   dot: { width: 10, height: 10, borderRadius: radius.round },
   name: { flex: 1 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '@/styles/tokens';
+import { ChipRow } from './chip-row';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -45,28 +46,21 @@ export function Chip({ label, icon, selected, onPress, role = 'checkbox' }: Chip
   );
 }
 
-/** One choice from a row of chips that scrolls sideways. */
+/** One choice from a row of chips. */
 export function Chips<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <ChipRow role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
   );
 }
 
@@ -104,9 +98,8 @@ export function Segmented<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexDirection: 'row', gap: space.sm },
   chip: {
+    maxWidth: '100%',
     minHeight: layout.touch,
     minWidth: layout.touch,
     flexDirection: 'row',
