@@ -9,6 +9,8 @@ const user = z.object({
   name: z.string(),
   email: z.string(),
   phone: z.string().nullable(),
+  /** The same number, spaced for reading. */
+  phoneText: z.string().nullable(),
   company: z.string().nullable(),
   title: z.string().nullable(),
   photoUrl: z.string().nullable(),

@@ -28,6 +28,7 @@ const connection = z.object({
   person: personCard.extend({
     email: z.string().optional(),
     phone: z.string().nullable().optional(),
+    phoneText: z.string().nullable().optional(),
     socials: socialsOut.optional(),
   }),
   /** Messages that the caller has not read. */
@@ -36,7 +37,11 @@ const connection = z.object({
 });
 export type Connection = z.output<typeof connection>;
 
-const listedAttendee = personCard.extend({ connectionStatus: connectionStatus.nullable() });
+const listedAttendee = personCard.extend({
+  connectionStatus: connectionStatus.nullable(),
+  /** The pending request is theirs, and the caller's to answer. */
+  awaitsAnswer: z.boolean(),
+});
 export type ListedAttendee = z.output<typeof listedAttendee>;
 
 const reportParty = z.object({ id, name: z.string(), email: z.string() });

@@ -26,7 +26,7 @@ function Introduction({ person }: Pick<Connection, 'person'>): ReactNode {
     <Card label={`${person.name}, ${person.email}`} onPress={() => goTo(links.person(person.id))}>
       <PersonLine person={person} />
       <Fact icon="mail-outline">{person.email}</Fact>
-      {person.phone ? <Fact icon="call-outline">{person.phone}</Fact> : null}
+      {person.phone ? <Fact icon="call-outline">{person.phoneText ?? person.phone}</Fact> : null}
     </Card>
   );
 }

@@ -18,11 +18,12 @@ import { PersonLine } from './person-line';
 
 const BADGES: Record<string, BadgeProps | undefined> = {
   accepted: { label: 'Connected', tone: 'positive' },
-  pending: { label: 'Pending', tone: 'neutral' },
+  pending: { label: 'Request sent', tone: 'neutral' },
 };
+const TO_ANSWER: BadgeProps = { label: 'Answer request', tone: 'warning' };
 
 function AttendeeRow({ person, eventId }: { person: ListedAttendee; eventId: string }): ReactNode {
-  const badge = BADGES[person.connectionStatus ?? ''];
+  const badge = person.awaitsAnswer ? TO_ANSWER : BADGES[person.connectionStatus ?? ''];
   return (
     <Card
       label={badge ? `${person.name}, ${badge.label}` : person.name}

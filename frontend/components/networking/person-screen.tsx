@@ -43,7 +43,7 @@ function AskToConnect({ personId, eventId }: { personId: string; eventId: string
 }
 
 function Contact({ connection: { id, person } }: { connection: Connection }): ReactNode {
-  const { email, phone, socials = [] } = person;
+  const { email, phone, phoneText, socials = [] } = person;
   return (
     <>
       <Button large icon="chatbubble-outline" label="Chat" onPress={() => goTo(links.chat(id))} />
@@ -51,7 +51,9 @@ function Contact({ connection: { id, person } }: { connection: Connection }): Re
         {email ? (
           <MenuRow icon="mail-outline" title="E-mail" subtitle={email} onPress={reach(mailLink(email))} />
         ) : null}
-        {phone ? <MenuRow icon="call-outline" title="Call" subtitle={phone} onPress={reach(`tel:${phone}`)} /> : null}
+        {phone ? (
+          <MenuRow icon="call-outline" title="Call" subtitle={phoneText ?? phone} onPress={reach(`tel:${phone}`)} />
+        ) : null}
         {socials.map(({ network, url }, index) => (
           <MenuRow key={index} icon="link-outline" title={network} subtitle={url} onPress={reach(url)} />
         ))}

@@ -47,7 +47,7 @@ export function OwnDetails({ form }: { form: Form<ContactValues> }): ReactNode {
               </Column>
             </Row>
             <Fact icon="mail-outline">{me.email}</Fact>
-            {me.phone ? <Fact icon="call-outline">{me.phone}</Fact> : null}
+            {me.phone ? <Fact icon="call-outline">{me.phoneText ?? me.phone}</Fact> : null}
           </>
         )}
       </Card>

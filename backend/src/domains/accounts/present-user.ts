@@ -8,6 +8,7 @@ import { presentChapter } from '../chapter/public';
 import { events } from '../events/tables';
 import { speakers } from '../speakers/tables';
 import { sponsorReps, sponsors } from '../sponsors/tables';
+import { phoneText } from './phone-text';
 import type { UserRow } from './tables';
 
 type Kind = User['duties'][number]['kind'];
@@ -61,6 +62,7 @@ const dutiesOf = prepared('duties_of_user', (db) => {
 export async function presentUser({ db, services }: Context, user: UserRow): Promise<User> {
   return {
     ...user,
+    phoneText: phoneText(user.phone),
     chapter: presentChapter(services.settings),
     duties: await dutiesOf(db).execute({ userId: user.id }),
   };

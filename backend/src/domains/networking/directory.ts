@@ -7,7 +7,7 @@ import { type UserRow, users } from '../accounts/tables';
 import { findRegistration, notRegistered } from '../registrations/public';
 import { registrations } from '../registrations/tables';
 import { between, eitherBlocks } from './pairs';
-import { readConnections } from './read-connections';
+import { awaitsAnswerFrom, readConnections } from './read-connections';
 import { connections } from './tables';
 
 /** The people whom `userId` finds in an event's networking list. */
@@ -46,8 +46,9 @@ export async function listAttendees(
   await requireTakingPart(request, event.id, user);
   const { after, orderBy, limit, toPage } = paging([users.publicSearch, users.id], 'asc', query.cursor, 50);
   const { id, name, title, company, photoUrl, publicSearch } = users;
+  const awaitsAnswer = sql<boolean>`${awaitsAnswerFrom(user.id)} is true`;
   const rows = await db
-    .select({ id, name, title, company, photoUrl, publicSearch, connectionStatus: connections.status })
+    .select({ id, name, title, company, photoUrl, publicSearch, connectionStatus: connections.status, awaitsAnswer })
     .from(users)
     .leftJoin(connections, between(user.id, users.id))
     .where(and(isListed(event.id, user.id), matchesSearch(publicSearch, query.q), after))

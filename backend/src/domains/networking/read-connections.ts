@@ -4,6 +4,7 @@ import type { Context } from '../../core/context';
 import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { paging } from '../../core/paging';
+import { phoneText } from '../accounts/public';
 import { users } from '../accounts/tables';
 import { messages } from '../chat/tables';
 import { involves } from './public';
@@ -14,7 +15,7 @@ export type PresentedConnection = Unparsed<'GET /connections/:id', 'output'> & {
 const unreadBy = (userId: string): SQL =>
   sql`from ${messages} m where m.connection_id = ${connections}.id and not m.is_read and m.sender_id <> ${userId}`;
 
-const awaitsAnswerFrom = (userId: string): SQL | undefined =>
+export const awaitsAnswerFrom = (userId: string): SQL | undefined =>
   and(eq(connections.addresseeId, userId), eq(connections.status, 'pending'));
 
 /** Connections as one of their two people sees them. This is the one place where contact details are let out. */
@@ -42,7 +43,7 @@ export async function readConnections(
     .limit(limit);
   return rows.map(({ connection, other, ...chat }) => {
     const { id, name, title, company, photoUrl, email, phone, socials } = other;
-    const contact = connection.status === 'accepted' ? { email, phone, socials } : {};
+    const contact = connection.status === 'accepted' ? { email, phone, phoneText: phoneText(phone), socials } : {};
     return { ...connection, ...chat, person: { id, name, title, company, photoUrl, ...contact } };
   });
 }

@@ -42,7 +42,7 @@ test('contact details leave the server only while a connection is accepted', asy
       await ana.ok('GET /people/:id', card),
       await ana.ok('GET /connections'),
     ]);
-  const details = /@example|2025550123|ben\.example/;
+  const details = /@example|202 ?555 ?0123|ben\.example/;
   const request = await ask(ana, ben);
   expect([request.status, (await ask(ana, ben)).status]).toEqual([201, 200]);
   expect(JSON.stringify(request.body) + (await everything())).not.toMatch(details);
@@ -55,10 +55,32 @@ test('contact details leave the server only while a connection is accepted', asy
   expect((await ana.ok('GET /people/:id', card)).connection?.person).toMatchObject({
     email: ben.email,
     phone: '+12025550123',
+    phoneText: '+1 202 555 0123',
     socials: [{ url: 'https://ben.example.org' }],
   });
   await ben.ok('DELETE /connections/:id', { params: { id: request.body.id } });
   expect(await everything()).not.toMatch(details);
+});
+
+test('the list tells a request that was sent from one to answer', async () => {
+  const { event, ana, ben } = await scene();
+  const row = async (person: Person) =>
+    (await person.ok('GET /events/:id/attendees', { params: { id: event.id } })).items[0];
+  expect(await row(ben)).toMatchObject({ connectionStatus: null, awaitsAnswer: false });
+  const request = await ask(ana, ben);
+  expect(await row(ana)).toMatchObject({ connectionStatus: 'pending', awaitsAnswer: false });
+  expect(await row(ben)).toMatchObject({ connectionStatus: 'pending', awaitsAnswer: true });
+  await answer(ben, request.body, 'accepted');
+  expect(await row(ben)).toMatchObject({ connectionStatus: 'accepted', awaitsAnswer: false });
+});
+
+test("a person's own number comes spaced for reading, and is saved back unchanged in that form", async () => {
+  const { ben } = await scene();
+  const { phoneText } = await ben.ok('GET /me');
+  expect(await ben.ok('PATCH /me', { body: { phone: phoneText } })).toMatchObject({
+    phone: '+12025550123',
+    phoneText: '+1 202 555 0123',
+  });
 });
 
 test('someone who was declined cannot ask again, but can be asked', async () => {
