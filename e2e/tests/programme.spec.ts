@@ -1,5 +1,5 @@
 import { Scene } from '../../backend/src/domains/sessions/tests/scene';
-import { button, expect, LAPTOP, shown, test } from '../support/fixtures';
+import { asksBeforeClosing, button, expect, LAPTOP, shown, test } from '../support/fixtures';
 
 test('an organizer imports a programme, sees whom a move affects, duplicates and cancels', async ({ server, open }) => {
   const scene = await Scene.open(server, { startsAt: '2027-04-03T09:00', endsAt: '2027-04-04T18:00' });
@@ -64,6 +64,9 @@ test('an attendee asks a speaker, who edits their bio and answers', async ({ ser
   await button(asker, 'Ask a question').click();
   await asker.getByLabel('Your question').fill('x'.repeat(301));
   await button(asker, 'Close').click();
+  await asker.goBack();
+  await button(asker, 'Keep editing').click();
+  await expect(asker).toHaveURL(`/speakers/${id}`);
   await button(asker, 'Ask a question').click();
   await expect(asker.getByRole('dialog').getByLabel('Your question')).toBeInViewport({ ratio: 1 });
   await button(asker, 'Send question').click();
@@ -74,10 +77,22 @@ test('an attendee asks a speaker, who edits their bio and answers', async ({ ser
   const speaker = await open(ana, `/speakers/${id}`);
   await button(speaker, 'Answer: Is <b>risk</b> optional?').click();
   await speaker.getByLabel('Your answer').fill('Never.');
+  expect(await asksBeforeClosing(speaker)).toBe(true);
+  for (const way of ['Back', 'Cancel']) {
+    await button(speaker, way).click();
+    await button(speaker, 'Keep editing').click();
+  }
   await button(speaker, 'Send answer').click();
   await expect(shown(asker, 'Never.')).toBeVisible();
   await button(speaker, 'Edit profile').click();
   await speaker.getByLabel('Bio').fill('Twenty years of railways.');
   await button(speaker, 'Save').click();
   await expect(shown(asker, 'Twenty years of railways.')).toBeVisible();
+
+  await button(asker, 'Ask a question').click();
+  await asker.getByLabel('Your question').fill('And');
+  await asker.goBack();
+  await button(asker, 'Discard').click();
+  await expect(asker.getByRole('searchbox')).toBeVisible();
+  await expect(asker).toHaveURL(`/events/${scene.id}/speakers`);
 });

@@ -8,6 +8,12 @@ export interface FieldState<Value> {
   error?: string;
 }
 
+/** A list or an object whose parts are fields of their own. `error` is about the whole. */
+export interface NestedState<Value> extends FieldState<Value> {
+  /** The message for a part, as `errorAt(0, 'url')`. */
+  errorAt: (...path: (string | number)[]) => string | undefined;
+}
+
 export interface Form<Values> {
   values: Values;
   dirty: boolean;
@@ -17,39 +23,59 @@ export interface Form<Values> {
   mended: boolean;
   set: (changes: Partial<Values>) => void;
   field: <Name extends keyof Values & string>(name: Name) => FieldState<Values[Name]>;
+  nested: <Name extends keyof Values & string>(name: Name) => NestedState<Values[Name]>;
+}
+
+const differ = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
+/** Follows a path such as `socials.0.url`. It stops at a text, which the server may have been sent as a list of lines. */
+function valueAt(values: object, path: string): unknown {
+  return path
+    .split('.')
+    .reduce<unknown>((at, key) => (at && typeof at === 'object' ? (at as Record<string, unknown>)[key] : at), values);
 }
 
 /** A form's values. The rules live on the server alone, and its message for each field is shown beside that field until it is changed. */
 export function useForm<Values extends object>(initial: Values, refusal: ApiError | null): Form<Values> {
   const [start] = useState(initial);
   const [values, setValues] = useState(initial);
-  // By field, the refusal that was showing when it was last changed.
+  // By path, the refusal that was showing when it was last changed.
   const [touched, setTouched] = useState<Record<string, ApiError | null>>({});
-  const isMended = (name: string): boolean => touched[name] === refusal;
-  const refused = Object.keys(refusal?.fields ?? {}).map((path) => path.split('.')[0] ?? path);
+  const messages = refusal?.fields ?? {};
+  const refused = Object.keys(messages);
+  const standing = refused.filter((path) => touched[path] !== refusal);
 
   function set(changes: Partial<Values>): void {
     setValues((current) => ({ ...current, ...changes }));
-    if (refusal)
-      setTouched((current) => ({
-        ...current,
-        ...Object.fromEntries(Object.keys(changes).map((name) => [name, refusal])),
-      }));
+    const edited = standing.filter((path) => differ(valueAt(values, path), valueAt({ ...values, ...changes }, path)));
+    if (edited.length > 0)
+      setTouched((current) => ({ ...current, ...Object.fromEntries(edited.map((path) => [path, refusal])) }));
   }
 
-  const changed = (Object.keys(values) as (keyof Values)[]).filter(
-    (name) => JSON.stringify(values[name]) !== JSON.stringify(start[name]),
-  );
+  /** The first message for this path or for something inside it. */
+  function errorWithin(outer: string): string | undefined {
+    const path = standing.find((inner) => `${inner}.`.startsWith(`${outer}.`));
+    return path && messages[path];
+  }
+
+  const field: Form<Values>['field'] = (name) => ({
+    value: values[name],
+    onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+    error: errorWithin(name),
+  });
+
+  const changed = (Object.keys(values) as (keyof Values)[]).filter((name) => differ(values[name], start[name]));
   return {
     values,
     changes: Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>,
     dirty: changed.length > 0,
-    mended: refused.length > 0 && refused.every(isMended),
+    mended: refused.length > 0 && standing.length === 0,
     set,
-    field: (name) => ({
-      value: values[name],
-      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
-      error: isMended(name) ? undefined : refusal?.fields?.[name],
+    field,
+    nested: (name) => ({
+      ...field(name),
+      error: standing.includes(name) ? messages[name] : undefined,
+      errorAt: (...path) => errorWithin([name, ...path].join('.')),
     }),
   };
 }

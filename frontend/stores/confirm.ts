@@ -24,3 +24,8 @@ export function confirm(question: Question): Promise<boolean> {
     useConfirm.setState({ open: { ...question, answer } });
   });
 }
+
+/** Asks before typed text is thrown away. `what` follows "Discard your". */
+export function confirmDiscard(what: string, message = 'It has not been sent.'): Promise<boolean> {
+  return confirm({ title: `Discard your ${what}?`, message, yes: 'Discard', no: 'Keep editing', destructive: true });
+}

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import { Profiler, type ReactNode, useState } from 'react';
-import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Linking, Platform, ScrollView, TextInput, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { TextField } from '@/components/form/text-field';
 import { CrashGuard } from '@/components/shell/crash-guard';
@@ -57,6 +57,46 @@ test('Back closes a question, then the sheet under it, then asks before it leave
   await press('Discard');
   await waitFor(() => expect(screen.queryByDisplayValue('Congress', { includeHiddenElements: true })).toBeNull());
   expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('a refused form leads to its first wrong field, and each error goes when its own field is edited', async () => {
+  await openApp('/profile/edit', await person('Ana Díaz'));
+  const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+  for (const number of [1, 2]) {
+    await press('Add a link');
+    type(`Network ${number}`, 'Blog');
+    type(`Link ${number}`, 'not a link');
+  }
+
+  // Jest lays nothing out, so each field's frame is given a place by its label.
+  const tops: Record<string, number> = { Name: 200, 'Link 1': 700, 'Link 2': 900 };
+  const page = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => props.innerViewRef)!;
+  const content = (page.props.innerViewRef.current = {});
+  const measure = jest.mocked(View.prototype.measureLayout).mockImplementation(function (this: View, from, done, fail) {
+    const top = tops[(this.props.children as { props?: { children: string } }[])[0]?.props?.children ?? ''];
+    return top && from === content ? done(0, top, 0, 0) : fail?.();
+  });
+  const [scrollTo, focus] = [jest.mocked(page.instance.scrollTo), jest.mocked(TextInput.prototype.focus)];
+  async function expectLedTo(label: string) {
+    scrollTo.mockClear();
+    await press('Save');
+    await waitFor(() => expect(scrollTo.mock.calls).toEqual([[{ y: tops[label]! - 16 }]]));
+    expect((focus.mock.contexts.at(-1) as TextInput).props['aria-label']).toBe(label);
+  }
+  const wrong = () => Object.keys(tops).filter((label) => screen.getByLabelText(label).props['aria-invalid']);
+
+  await expectLedTo('Link 1');
+  type('Network 1', 'Site');
+  expect(wrong()).toEqual(['Link 1', 'Link 2']);
+  type('Link 1', 'example.org');
+  expect(wrong()).toEqual(['Link 2']);
+  await expectLedTo('Link 2');
+  type('Name', '');
+  await expectLedTo('Name');
+  await press('Remove link 2');
+  type('Name', 'Ana');
+  expect(screen.queryAllByRole('alert')).toEqual([]);
+  measure.mockReset();
 });
 
 test('a field in a sheet is never handed its old text after a keystroke, and still follows its owner', () => {

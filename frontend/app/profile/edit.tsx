@@ -23,7 +23,7 @@ export default function EditProfileRoute(): ReactNode {
       onSubmit={() => save.run({ body: form.values })}
       onSaved={saved}
     >
-      <ProfileFields form={form} refusal={save.error} />
+      <ProfileFields form={form} />
     </FormScreen>
   );
 }

@@ -6,13 +6,12 @@ import { SocialsField } from '@/components/form/socials-field';
 import { TextField } from '@/components/form/text-field';
 import { useMe } from '@/hooks/use-account';
 import type { Form } from '@/hooks/use-form';
-import type { ApiError } from '@/services/api-error';
 
 export type ContactValues = Record<'name' | 'title' | 'company' | 'phone', string>;
 export type ProfileValues = ContactValues & Pick<User, 'photoUrl' | 'socials' | 'networkingVisible'>;
 
-export function contactValues({ name, title, company, phone }: User): ContactValues {
-  return { name, title: title ?? '', company: company ?? '', phone: phone ?? '' };
+export function contactValues({ name, title, company, phone, phoneText }: User): ContactValues {
+  return { name, title: title ?? '', company: company ?? '', phone: phoneText ?? phone ?? '' };
 }
 
 export function profileValues(user: User): ProfileValues {
@@ -33,12 +32,12 @@ export function ContactFields({ form }: { form: Pick<Form<ContactValues>, 'field
   );
 }
 
-export function ProfileFields({ form, refusal }: { form: Form<ProfileValues>; refusal: ApiError | null }): ReactNode {
+export function ProfileFields({ form }: { form: Form<ProfileValues> }): ReactNode {
   return (
     <>
       <PictureField label="Photo" shape="round" {...form.field('photoUrl')} />
       <ContactFields form={form} />
-      <SocialsField refusal={refusal} {...form.field('socials')} />
+      <SocialsField {...form.nested('socials')} />
       <CheckField
         role="switch"
         label="Visible in networking"

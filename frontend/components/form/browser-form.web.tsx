@@ -1,7 +1,7 @@
 import { type KeyboardEvent, type ReactNode, useEffect, useRef } from 'react';
 import type { BrowserFormProps } from './browser-form';
 
-export function BrowserForm({ onSubmit, refusal, unsaved, children }: BrowserFormProps): ReactNode {
+export function BrowserForm({ onSubmit, refusal, children }: BrowserFormProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
@@ -10,13 +10,6 @@ export function BrowserForm({ onSubmit, refusal, unsaved, children }: BrowserFor
     message.scrollIntoView({ block: 'center' });
     message.parentElement?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus({ preventScroll: true });
   }, [refusal]);
-
-  useEffect(() => {
-    if (!unsaved) return;
-    const ask = (event: Event): void => event.preventDefault();
-    addEventListener('beforeunload', ask);
-    return () => removeEventListener('beforeunload', ask);
-  }, [unsaved]);
 
   function submitOnEnter(event: KeyboardEvent): void {
     const { key, target, currentTarget, nativeEvent } = event;

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { FieldState } from '@/hooks/use-form';
 import { colors, layout, radius, space } from '@/styles/tokens';
 import { FieldError, type FieldLabels } from './field-frame';
+import { useWrongField } from './wrong-fields';
 
 /** A tick box, or with `role="switch"` a setting that is on or off. The whole row is the target. */
 export function CheckField({
@@ -17,8 +18,9 @@ export function CheckField({
   onChange,
   role = 'checkbox',
 }: FieldLabels & FieldState<boolean> & { role?: 'checkbox' | 'switch' }): ReactNode {
+  const view = useWrongField(error);
   return (
-    <Column gap="xs">
+    <Column ref={view} gap="xs">
       <Touchable role={role} aria-checked={value} label={label} onPress={() => onChange(!value)} style={styles.row}>
         {role === 'checkbox' && (
           <Icon name={value ? 'checkbox' : 'square-outline'} size={28} color={error ? colors.danger : colors.teal} />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type Text as NativeText, StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors, radius, space } from '@/styles/tokens';
+import { useWrongField, type WrongField } from './wrong-fields';
 
 export interface FieldLabels {
   label: string;
@@ -11,17 +12,22 @@ export interface FieldLabels {
 }
 
 export function FieldError({ error }: { error: string | undefined }): ReactNode {
+  // Where no frame is around it, the message itself is what the form leads to.
+  const view = useWrongField<NativeText>(error);
   return error ? (
-    <Text role="alert" variant="secondary" color={colors.danger}>
+    <Text ref={view} role="alert" variant="secondary" color={colors.danger}>
       {error}
     </Text>
   ) : null;
 }
 
+type FrameProps = FieldLabels & Pick<WrongField, 'input'> & { children: ReactNode };
+
 /** A field's label above it, and its hint or error below. */
-export function FieldFrame({ label, hint, error, children }: FieldLabels & { children: ReactNode }): ReactNode {
+export function FieldFrame({ label, hint, error, input, children }: FrameProps): ReactNode {
+  const view = useWrongField(error, input);
   return (
-    <Column gap="xs">
+    <Column ref={view} gap="xs">
       <Text variant="control">{label}</Text>
       {children}
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}

@@ -1,11 +1,10 @@
 import { useIsMutating } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { Screen } from '@/components/shell/screen';
 import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { usePreventRemove } from '@/services/navigation';
-import { confirm } from '@/stores/confirm';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { confirmDiscard } from '@/stores/confirm';
 import { goBack } from '@/utils/navigate';
 import { BrowserForm } from './browser-form';
 
@@ -31,21 +30,11 @@ export function FormScreen<Saved>({
   onSaved = goBack,
   children,
 }: Props<Saved>): ReactNode {
-  const navigation = useNavigation();
   const saved = useRef(false);
   // Saving during an upload would leave the picture out.
   const somethingIsSending = useIsMutating() > 0;
 
-  usePreventRemove(form.dirty, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      yes: 'Discard',
-      no: 'Keep editing',
-      destructive: true,
-    };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(form.dirty, () => saved.current || confirmDiscard('changes', 'They have not been saved.'));
 
   async function submit(): Promise<void> {
     if (action.busy || somethingIsSending) return;
@@ -66,7 +55,7 @@ export function FormScreen<Saved>({
         </>
       }
     >
-      <BrowserForm onSubmit={submit} refusal={action.error} unsaved={form.dirty}>
+      <BrowserForm onSubmit={submit} refusal={action.error}>
         {children}
       </BrowserForm>
     </Screen>

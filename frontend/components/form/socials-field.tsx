@@ -2,8 +2,7 @@ import type { User } from '@event-companion/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import type { FieldState } from '@/hooks/use-form';
-import type { ApiError } from '@/services/api-error';
+import type { FieldState, NestedState } from '@/hooks/use-form';
 import { FieldFrame } from './field-frame';
 import { TextField } from './text-field';
 
@@ -11,17 +10,12 @@ const MAX_LINKS = 5;
 
 type Socials = User['socials'];
 
-export function SocialsField({
-  value,
-  onChange,
-  error,
-  refusal,
-}: FieldState<Socials> & { refusal: ApiError | null }): ReactNode {
+export function SocialsField({ value, onChange, error, errorAt }: NestedState<Socials>): ReactNode {
   function field(index: number, name: 'network' | 'url'): FieldState<string> {
     return {
       value: value[index]?.[name] ?? '',
       onChange: (text) => onChange(value.map((link, at) => (at === index ? { ...link, [name]: text } : link))),
-      error: refusal?.fields[`socials.${index}.${name}`],
+      error: errorAt(index, name),
     };
   }
   return (

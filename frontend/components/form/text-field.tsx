@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import type { FieldState } from '@/hooks/use-form';
 import { colors } from '@/styles/tokens';
 import { typography } from '@/styles/typography';
@@ -22,9 +22,11 @@ type Props = FieldLabels &
   Omit<TextInputProps, 'value' | 'onChange' | 'style'> & { kind?: keyof typeof KINDS };
 
 export function TextField({ label, hint, error, value, onChange, kind = 'text', ...props }: Props): ReactNode {
+  const input = useRef<TextInput>(null);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} input={input}>
       <TypedInput
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldError, fieldStyles } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-field';
+import { useWrongField } from '@/components/form/wrong-fields';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -18,6 +19,7 @@ interface Props extends FieldState<PollAnswer['value']> {
 }
 
 export function AnswerField({ question: { text, type, options }, labelled, value, onChange, error }: Props): ReactNode {
+  const view = useWrongField(error);
   if (type === 'text')
     return (
       <TextField
@@ -31,7 +33,7 @@ export function AnswerField({ question: { text, type, options }, labelled, value
       />
     );
   return (
-    <Column gap="sm">
+    <Column ref={view} gap="sm">
       {labelled && <Text variant="control">{text}</Text>}
       {type === 'scale' ? (
         <Stars label={text} value={Number(value)} onChange={onChange} />

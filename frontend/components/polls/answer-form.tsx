@@ -25,7 +25,8 @@ interface Props {
 
 export function AnswerForm({ poll, given, onDone, children }: Props): ReactNode {
   const submit = useSubmitResponse();
-  const [tried, setTried] = useState(false);
+  // A new one for each try, so that each leads to the first gap.
+  const [gaps, setGaps] = useState<Error>();
   const form = useForm<Record<string, PollAnswer['value']>>(
     Object.fromEntries(
       poll.questions.map(({ id }) => [id, given.find(({ questionId }) => questionId === id)?.value ?? '']),
@@ -41,7 +42,7 @@ export function AnswerForm({ poll, given, onDone, children }: Props): ReactNode 
   const incomplete = answers.length === 0 || poll.questions.some(missing);
 
   async function send(): Promise<'sent' | 'queued' | undefined> {
-    setTried(true);
+    setGaps(incomplete ? new Error('An answer is missing.') : undefined);
     if (incomplete) return undefined;
     return submit.run({ kind: 'poll', id: poll.id, eventId: poll.eventId, name: pollName(poll), answers });
   }
@@ -51,7 +52,7 @@ export function AnswerForm({ poll, given, onDone, children }: Props): ReactNode 
       title={capitalised(poll.kind)}
       submitLabel="Submit"
       form={form}
-      action={{ busy: submit.busy, error: tried && incomplete ? new Error('An answer is missing.') : submit.error }}
+      action={{ busy: submit.busy, error: gaps && incomplete ? gaps : submit.error }}
       onSubmit={send}
       onSaved={(outcome) => {
         if (outcome === 'sent') toast('Response saved');
@@ -67,7 +68,7 @@ export function AnswerForm({ poll, given, onDone, children }: Props): ReactNode 
             question={question}
             labelled={poll.questions.length > 1 || poll.title !== null}
             {...field}
-            error={(tried && missing(question)) || field.error}
+            error={(gaps && missing(question)) || field.error}
           />
         );
       })}

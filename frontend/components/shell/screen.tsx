@@ -1,11 +1,12 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { KeyboardRoom } from '@/components/ui/keyboard-room';
 import { keyboardScrolling } from '@/components/ui/keyboard-scrolling';
 import { Column, Row } from '@/components/ui/layout';
 import { PageFrame, PageViewport } from '@/components/ui/page-frame';
+import { ScrollArea } from '@/components/ui/scroll-area';
 import { NotLoaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { Loadable } from '@/hooks/use-api';
@@ -89,13 +90,9 @@ export function Screen({
         <PageViewport value={{ view, hiddenBelow: underTabBar ? bottomEdge + layout.tabBar : 0 }}>
           <View ref={view} collapsable={false} style={styles.fill}>
             {scroll ? (
-              <ScrollView
-                {...keyboardScrolling}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[frame, styles.content]}
-              >
+              <ScrollArea {...keyboardScrolling} contentContainerStyle={[frame, styles.content]}>
                 {children}
-              </ScrollView>
+              </ScrollArea>
             ) : (
               children
             )}

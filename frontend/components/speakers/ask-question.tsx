@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useAskQuestion } from '@/hooks/use-speakers';
+import { confirmDiscard } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { goTo } from '@/utils/navigate';
 
@@ -18,11 +20,12 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Closing the sheet keeps what was typed. */
+/** Closing the sheet keeps what was typed, and leaving the screen with it asks first. */
 export function AskQuestion({ eventId, sessionId, returnTo, children }: Props): ReactNode {
   const ask = useAskQuestion(sessionId);
   const [open, setOpen] = useState(false);
   const [text, setText] = useState('');
+  useLeaveGuard(text.trim() !== '', () => confirmDiscard('question'));
 
   async function send(): Promise<void> {
     if (!(await ask.run({ params: { id: sessionId }, body: { text } }))) return;

@@ -1,5 +1,6 @@
 import type { Question } from '@event-companion/contract';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextField } from '@/components/form/text-field';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -8,13 +9,18 @@ import { Column, Row } from '@/components/ui/layout';
 import { NotLoaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { Loadable } from '@/hooks/use-api';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useAnswerQuestion, useHideQuestion } from '@/hooks/use-speakers';
+import { confirmDiscard } from '@/stores/confirm';
 import { colors, radius, space } from '@/styles/tokens';
-import { StyleSheet } from 'react-native';
 
 function AnswerForm({ question, onClose }: { question: Question; onClose: () => void }): ReactNode {
   const save = useAnswerQuestion(question.sessionId);
   const [answer, setAnswer] = useState(question.answer ?? '');
+  const unsent = answer.trim() !== (question.answer ?? '');
+  const mayDiscard = (): boolean | Promise<boolean> => !unsent || confirmDiscard('answer');
+  useLeaveGuard(unsent, mayDiscard);
+
   async function send(): Promise<void> {
     if (await save.run({ params: { id: question.id }, body: { answer } })) onClose();
   }
@@ -29,7 +35,7 @@ function AnswerForm({ question, onClose }: { question: Question; onClose: () => 
         onChange={setAnswer}
       />
       <Row wrap>
-        <Button grow look="quiet" label="Discard" onPress={onClose} />
+        <Button grow look="quiet" label="Cancel" onPress={async () => (await mayDiscard()) && onClose()} />
         <Button grow label="Send answer" busy={save.busy} onPress={send} />
       </Row>
     </>

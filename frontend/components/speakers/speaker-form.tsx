@@ -69,7 +69,7 @@ export function SpeakerForm({ eventId, speaker }: { eventId: string; speaker?: S
       )}
       <TextField label="Bio" kind="paragraph" {...form.field('bio')} />
       <PictureField label="Photo" shape="round" {...form.field('photoUrl')} />
-      <SocialsField refusal={save.error} {...form.field('socials')} />
+      <SocialsField {...form.nested('socials')} />
       {isOrganizer && speaker && <DeleteSpeaker speaker={speaker} />}
     </FormScreen>
   );

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, space } from '@/styles/tokens';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left, and lets its text wrap. */
   grow?: boolean;

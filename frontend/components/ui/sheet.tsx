@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/use-wide';
 import { colors, radius, space } from '@/styles/tokens';
@@ -7,6 +7,7 @@ import { IconButton, Ink } from './button';
 import { KeyboardRoom } from './keyboard-room';
 import { Row } from './layout';
 import { Overlay } from './overlay';
+import { ScrollArea } from './scroll-area';
 import { Heading } from './text';
 
 interface Props {
@@ -38,9 +39,7 @@ export function Sheet({ title, onClose, children, centered }: Props): ReactNode 
               <Heading style={styles.title}>{title}</Heading>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
           </Ink>
         </View>
         {/* Last, so that the keyboard's focus starts in the sheet. */}

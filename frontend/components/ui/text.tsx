@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typography } from '@/styles/typography';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof typography;
   color?: string;
   centered?: boolean;
