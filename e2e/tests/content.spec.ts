@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { pdfText } from '../../backend/testing/pdf-text';
 import { picture } from '../../backend/testing/picture';
 import { addSponsor } from '../../backend/testing/sponsors';
-import { button, expect, LAPTOP, readyForOffline, shown, test } from '../support/fixtures';
+import { asksBeforeClosing, button, expect, LAPTOP, readyForOffline, shown, test } from '../support/fixtures';
 
 type Upload = { name: string; mimeType: string; buffer: Buffer };
 
@@ -114,6 +114,17 @@ test('an organizer publishes news, resources and photos, and an attendee sees th
   await button(organizer, 'Delete photo 1').click();
   await button(organizer, 'Delete photo').click();
   await expect(button(ana, /^Open photo/)).toHaveCount(8);
+
+  expect(await asksBeforeClosing(organizer)).toBe(false);
+  const held = new Promise<Route>((resolve) => void organizer.route('**/api/v1/media?*', resolve, { times: 1 }));
+  await choose(organizer, 'Add photos', [await photo('j.jpg')]);
+  const upload = await held;
+  await button(organizer, 'Back').click();
+  await expect(button(organizer, 'Photos are still uploading')).toBeVisible();
+  expect(await asksBeforeClosing(organizer)).toBe(true);
+  await upload.abort();
+  await button(organizer, '1 photo was not added. See why').click();
+  await expect(button(organizer, 'Retry upload')).toBeVisible();
 });
 
 test('acceptance 10: only A, with two sessions, gets a certificate, and a re-run adds none', async ({

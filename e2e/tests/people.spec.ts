@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { messages } from '../../backend/src/domains/chat/tables';
 import { connectByScan, networker } from '../../backend/testing/networking';
 import { addSponsor } from '../../backend/testing/sponsors';
-import { button, expect, LAPTOP, shown, test } from '../support/fixtures';
+import { asksBeforeClosing, button, expect, LAPTOP, shown, test } from '../support/fixtures';
 
 const field = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name });
@@ -52,7 +52,10 @@ test('two people find each other, connect and chat, until one reports and blocks
   const event = await server.createEvent();
   const [ana, ben] = [await networker(server, event, 'Ana Díaz'), await networker(server, event, 'Ben Okoro')];
   await networker(server, event, 'Cai Lin');
-  const [a, b] = await Promise.all([open(ana, `/events/${event.id}/networking`), open(ben, '/connections')]);
+  const [a, b] = await Promise.all([
+    open(ana, `/events/${event.id}/networking`),
+    open(ben, `/events/${event.id}/networking`),
+  ]);
   await expect(button(a, 'Cai Lin')).toBeVisible();
   await a.getByRole('searchbox').fill('okoro');
   await expect(button(a, 'Cai Lin')).toBeHidden();
@@ -60,6 +63,10 @@ test('two people find each other, connect and chat, until one reports and blocks
   await button(a, 'Request connection').click();
   await expect(shown(a, 'Request sent')).toBeVisible();
   await expect(shown(a, ben.email)).toHaveCount(0);
+  await button(b, 'Ana Díaz, Answer request').click();
+  await expect(button(b, 'Accept Ana Díaz')).toBeVisible();
+  await tab(b, /Connections/).click();
+  await expect(b).toHaveURL('/connections');
   await button(b, 'Accept Ana Díaz').click();
   await expect(shown(a, ben.email)).toBeVisible();
 
@@ -72,6 +79,7 @@ test('two people find each other, connect and chat, until one reports and blocks
   for (const page of [a, b]) await expect.poll(() => conversation(page)).toEqual(['Hello', 'Coffee?', 'Gladly']);
 
   await field(b).fill('Half a thought');
+  expect(await asksBeforeClosing(b)).toBe(true);
   await button(b, 'Back').click();
   await button(b, 'Chat with Ana Díaz').click();
   await expect(field(b)).toHaveValue('Half a thought');

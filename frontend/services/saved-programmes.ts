@@ -1,5 +1,6 @@
 import { api, authToken } from './api';
-import { knownReply } from './query-client';
+import { knownReply, queryClient } from './query-client';
+import { replyRead } from './reads';
 import { readSaved, removeSaved, writeSaved } from './saved-data';
 
 /**
@@ -27,6 +28,14 @@ export async function saveDescriptions(eventId: string, tag: string): Promise<tr
   ]);
   if (!written) await removeSaved(tagKey(eventId));
   return true;
+}
+
+/** Reads and saves all that an event's agenda and its sessions need offline, unless a screen has just read it. */
+export async function saveAgenda(id: string): Promise<true> {
+  const options = { saved: 'cache', staleTime: 60_000 } as const;
+  await queryClient.fetchQuery(replyRead('GET /events/:id', { params: { id } }, options));
+  const programme = await queryClient.fetchQuery(replyRead('GET /events/:id/programme', { params: { id } }, options));
+  return saveDescriptions(id, programme.descriptionsTag);
 }
 
 /** Looks for a session in the programmes on this device. */

@@ -34,8 +34,13 @@ export function changeDraft(connectionId: string, change: (draft: ChatDraft) => 
   });
 }
 
-export function countUnsentMessages(): number {
-  return Object.values(useDrafts.getState()).flatMap(({ unsent }) => unsent).length;
+/** What is typed and not yet sent counts as one. */
+export function countUnsentMessages(drafts = useDrafts.getState()): number {
+  return Object.values(drafts).reduce((sum, { text, unsent }) => sum + unsent.length + (text.trim() ? 1 : 0), 0);
+}
+
+export function useHasUnsentMessages(): boolean {
+  return useDrafts((drafts) => countUnsentMessages(drafts) > 0);
 }
 
 export function dropUnsent(connectionId: string, { clientId }: Unsent): void {

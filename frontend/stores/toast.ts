@@ -18,6 +18,7 @@ export function toastPush({ title, body }: { title: string; body: string }, onPr
   useToast.setState({ current: { message: title, detail: body, kind: 'done', onPress } });
 }
 
-export function toastProblem(error: unknown): void {
-  useToast.setState({ current: { message: error instanceof Error ? error.message : String(error), kind: 'problem' } });
+export function toastProblem(error: unknown, onPress?: () => void): void {
+  const message = error instanceof Error ? error.message : String(error);
+  useToast.setState({ current: { message, kind: 'problem', onPress } });
 }

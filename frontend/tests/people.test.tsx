@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ChatMessage } from '@event-companion/contract';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AppState, type AppStateStatus, Linking, Platform } from 'react-native';
@@ -11,6 +12,7 @@ import type { ChatTransport } from '@/services/chat/transport';
 import { liveSocket, openLive } from '@/services/live';
 import { queryClient } from '@/services/query-client';
 import { forgetAccount, signIn } from '@/stores/account';
+import { useToast } from '@/stores/toast';
 import { useUnread } from '@/stores/unread';
 import { createEvent, openApp, organizer, person } from './support/app';
 import { notificationCentre } from './support/notification-centre';
@@ -197,6 +199,29 @@ describe.each([
     await ben.call('DELETE /connections/:id', { id });
     await expect(say('Hello')).rejects.toMatchObject({ status: 404, message: 'This connection no longer exists.' });
     expect(heard).toEqual([]);
+  });
+
+  test('a message is announced unless its chat is in front, and never enters the inbox', async () => {
+    const { ana, id, transport, benSays } = await pair();
+    const inbox = await ana.call('GET /notifications');
+    notificationCentre.permission = 'granted';
+    const wrapper = ({ children }: { children: ReactNode }) => <ChatLink value={transport}>{children}</ChatLink>;
+    await openApp('/profile', ana, { wrapper });
+    await waitFor(() => expect([Boolean(liveSocket()), queryClient.isFetching()]).toEqual([true, 0]));
+    await benSays('Coffee?');
+    await screen.findByText('Coffee?');
+    fireEvent.press(await button('Ben Okoro'));
+    await screen.findByTestId('bubble');
+    await benSays('Now?');
+    await waitFor(() => expect(screen.getAllByTestId('bubble')).toHaveLength(2));
+    expect([useToast.getState().current, notificationCentre.shown]).toEqual([undefined, []]);
+
+    act(() => focusManager.setFocused(false));
+    await benSays('Hello?');
+    const content = { title: 'Ben Okoro', body: 'Hello?', data: { target: `/chat/${id}` } };
+    await waitFor(() => expect(notificationCentre.shown).toMatchObject([{ content }]));
+    act(() => focusManager.setFocused(true));
+    expect(await ana.call('GET /notifications')).toEqual(inbox);
   });
 
   test('the screen sends, waits out a broken link, catches up and marks as read', async () => {

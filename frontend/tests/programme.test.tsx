@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useSession } from '@/hooks/use-sessions';
 import * as client from '@/services/api';
 import { ApiError } from '@/services/api-error';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refresh } from '@/services/query-client';
 import { createEvent, hoursFromNow, openApp, organizer, person } from './support/app';
 
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openBrowserAsync: jest.fn() }));
@@ -32,8 +32,32 @@ test("an attendee opens a speaker's link and asks a question", async () => {
   expect(openBrowserAsync).toHaveBeenCalledWith('https://example.org/ana');
   fireEvent.press(screen.getByRole('button', { name: 'Ask a question' }));
   fireEvent.changeText(screen.getByLabelText('Your question'), 'Why?');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await screen.findByText('Discard your question?');
+  fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Ask a question' }));
   fireEvent.press(screen.getByRole('button', { name: 'Send question' }));
   expect(await screen.findByText('Bo Berg')).toBeTruthy();
+});
+
+test("a registrant's agenda reads offline without having been opened, and no signal reads it again", async () => {
+  const { event } = await stage();
+  const bo = await person('Bo Berg');
+  await bo.call('POST /events/:id/registrations', { id: event.id }, { consent: true });
+  const calls = jest.spyOn(client, 'api');
+  const app = await openApp('/credential', bo);
+  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(`descriptions:${event.id}`));
+  calls.mockClear();
+  await act(() => refresh('/*'));
+  expect(calls.mock.calls.map(([route]) => route).join()).not.toContain('/programme');
+
+  app.unmount();
+  queryClient.clear();
+  calls.mockRejectedValue(ApiError.offline());
+  await openApp(`/events/${event.id}/agenda`);
+  await screen.findByText('Keynote');
+  calls.mockRestore();
 });
 
 test('once the programme is listed, a session that was never opened reads offline with its description', async () => {

@@ -63,12 +63,14 @@ export function dayToShow(days: string[], entries: AgendaEntry[], zone: EventZon
   return shown ? localDay(shown.session.startsAt, zone) : (days.find((day) => day > today) ?? days[0]);
 }
 
+export function isAhead({ event }: PersonalAgenda, now: number): boolean {
+  return event.status !== 'cancelled' && now < Date.parse(event.endsAt);
+}
+
 /** Current and coming events, soonest first, then past and cancelled ones in which the person had sessions. */
 export function agendasToShow(agendas: PersonalAgenda[], now: number): PersonalAgenda[] {
-  const isAhead = ({ event }: PersonalAgenda): boolean =>
-    event.status !== 'cancelled' && now < Date.parse(event.endsAt);
-  const behind = agendas.filter((agenda) => !isAhead(agenda) && agenda.entries.length > 0);
-  return [...agendas.filter(isAhead), ...behind.reverse()];
+  const behind = agendas.filter((agenda) => !isAhead(agenda, now) && agenda.entries.length > 0);
+  return [...agendas.filter((agenda) => isAhead(agenda, now)), ...behind.reverse()];
 }
 
 export interface Upset {
