@@ -187,6 +187,15 @@ test('during the event it opens on today, and the timetable draws only what is i
   await expect(cell('10-18')).toContainText('Reserved');
   await expect(cell('10-18')).toBeFocused();
 
+  // Scrolled half under the hours and the rooms, a cell keeps its title in view.
+  await page.getByTestId('timetable').evaluate((pane) => pane.scrollTo(100, 50));
+  const [title, pane] = [
+    await page.getByText('Talk 1-10').boundingBox(),
+    await page.getByTestId('timetable').boundingBox(),
+  ];
+  expect(title!.x - pane!.x).toBeGreaterThan(62);
+  expect(title!.y - pane!.y).toBeGreaterThan(42);
+
   await page.setViewportSize(PHONE);
   await expect(row(page, 'Talk \\d+-12').first()).toContainText('Now');
   expect(await page.getByRole('link', { name: /^Talk / }).count()).toBeLessThan(40);

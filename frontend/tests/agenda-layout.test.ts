@@ -3,7 +3,7 @@ import { agendaRows, type Grouping } from '@/utils/agenda-rows';
 import { clashesWith, freeBetween, indexOwnAgenda } from '@/utils/own-agenda';
 import { indexProgramme, openingDay, upNext } from '@/utils/programme-index';
 import { seatStatus } from '@/utils/seat-status';
-import { intersects, layOutTimetable, neighbour } from '@/utils/timetable-layout';
+import { CELL_GAP, intersects, layOutTimetable, neighbour } from '@/utils/timetable-layout';
 
 /** Vienna's clocks go back from 03:00 to 02:00 on 31 October 2027. */
 const event: EventSummary = {
@@ -160,6 +160,21 @@ test('a double-booked room shares its column, a lone break spans all, and arrows
   for (const cell of reached)
     for (const way of ['up', 'down', 'left', 'right'] as const) reached.add(neighbour(cells, cell, way) ?? cell);
   expect(reached.size).toBe(cells.length);
+});
+
+test('the shortest sessions can be tapped, and only their own minutes are stretched for it', () => {
+  const sessions = [
+    talk('Welcome', '30T09:00+02', 5),
+    talk('Beside', '30T09:00+02', 60, { room: 'Roof' }),
+    talk('Notice', '30T09:05+02', 1),
+    ...[10, 11, 12, 13].flatMap((hour) =>
+      [...'ABCDE'].map((room) => talk(room + hour, `30T${hour}:00+02`, 60, { room })),
+    ),
+  ];
+  const { cells } = layOutTimetable(indexProgramme(sessions, event).slots, event, 800);
+  expect(Math.min(...cells.map(({ height }) => height - CELL_GAP))).toBeGreaterThanOrEqual(44);
+  expect(new Set(cells.map(({ width }) => width)).size).toBe(1);
+  expect(cells.at(-1)!.height).toBeCloseTo(120);
 });
 
 test('the room that opens the day leads the others', () => {

@@ -1,11 +1,13 @@
 import { clockTime, type EventZone, offsetAt } from '@event-companion/contract/shared/local-time';
+import { layout } from '@/styles/tokens';
 import { groupInOrder, inNameOrder, type Slot } from './programme-index';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const MIN_COLUMN = 200;
-/** One line of text. A shorter session is drawn this high all the same. */
-const MIN_CELL = 28;
+/** Left free between one cell and the next. */
+export const CELL_GAP = 3;
+const MIN_CELL = layout.touch + CELL_GAP;
 /** Two lines of title over the time. */
 const FULL_CELL = 68;
 
@@ -32,11 +34,28 @@ export interface TimetableLayout {
   topOf: (time: number) => number;
 }
 
-/** Pixels a minute: enough for the shortest session to show its title, and for nine in ten to show their time too. */
+/** Pixels a minute: enough for nine sessions in ten to show their title and time. */
 function scaleFor(slots: Slot[]): number {
   const minutes = slots.map(({ start, end }) => (end - start) / MINUTE).sort((a, b) => a - b);
-  const [shortest = 60, short = 60] = [minutes[0], minutes[Math.floor(minutes.length / 10)]];
-  return Math.min(6, Math.max(2, MIN_CELL / shortest, FULL_CELL / short));
+  const short = minutes[Math.floor(minutes.length / 10)] ?? 60;
+  return Math.min(6, Math.max(2, FULL_CELL / short));
+}
+
+/** The time axis. It is even, but stretched where a session would be too small to tap, so the rest stays compact. */
+function axisFor(slots: Slot[], from: number, scale: number, least: number): (time: number) => number {
+  const stretches: { start: number; end: number; pixels: number }[] = [];
+  const evenly = (elapsed: number): number => (elapsed / MINUTE) * scale;
+  const topOf = (time: number): number =>
+    stretches.reduce(
+      (top, { start, end, pixels }) => top + pixels * Math.min(1, Math.max(0, (time - start) / (end - start))),
+      evenly(time - from),
+    );
+  const tooShort = slots.filter(({ start, end }) => start < end && evenly(end - start) < least);
+  for (const { start, end } of tooShort.sort((a, b) => a.end - a.start - (b.end - b.start))) {
+    const pixels = least - (topOf(end) - topOf(start));
+    if (pixels > 0.01) stretches.push({ start, end, pixels });
+  }
+  return topOf;
 }
 
 /** By name, but the room that opens the day leads. It is usually the main hall, and must not start out of view. */
@@ -77,7 +96,7 @@ export function layOutTimetable(slots: Slot[], zone: EventZone, viewWidth: numbe
   const until = Math.min(Math.max(...slots.map(({ end }) => end)), (slots.at(-1)?.start ?? 0) + 12 * HOUR);
   const hours = Math.ceil((until - from) / HOUR);
   const scale = scaleFor(slots) * fontScale;
-  const topOf = (time: number): number => ((time - from) / MINUTE) * scale;
+  const topOf = axisFor(slots, from, scale, MIN_CELL * fontScale);
 
   const isAlone = (slot: Slot): boolean =>
     !slots.some((other) => other !== slot && other.start < slot.end && slot.start < other.end);

@@ -23,3 +23,15 @@ export interface PaneProps {
   onArrow: (direction: Direction) => void;
   children: ReactNode;
 }
+
+/** A label is pushed along until only this much of its place is left in view. */
+export const LAST_SEEN = { width: 40, height: 24 };
+
+/** The place in the pane that it fills. One in the head has no `top` or `height`. */
+export interface KeptInViewProps {
+  left: number;
+  width: number;
+  top?: number;
+  height?: number;
+  children: ReactNode;
+}

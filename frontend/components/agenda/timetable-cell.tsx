@@ -1,21 +1,17 @@
 import type { EventSummary } from '@event-companion/contract';
 import { clockRange } from '@event-companion/contract/shared/local-time';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 import { speakerNames } from '@/components/bookings/session-row';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import type { AgendaSession } from '@/hooks/use-sessions';
-import { colors, radius, space, tones } from '@/styles/tokens';
+import { colors, tones } from '@/styles/tokens';
 import { dotted } from '@/utils/format';
 import type { OwnAgenda } from '@/utils/own-agenda';
 import { seatStatus } from '@/utils/seat-status';
-import type { Cell } from '@/utils/timetable-layout';
+import { type Cell, CELL_GAP } from '@/utils/timetable-layout';
+import { CellBox } from './cell-box';
+import { type CellBoxProps, LINE, PADDING } from './cell-box-props';
 
-const LINE = 19;
-const GAP = 3;
-
-interface Props {
+interface Props extends Pick<CellBoxProps, 'tabStop' | 'takesFocus'> {
   cell: Cell;
   session: AgendaSession;
   event: EventSummary;
@@ -23,11 +19,6 @@ interface Props {
   now: number;
   fontScale: number;
   sponsorName: string | undefined;
-  /** Keeps the text of a cell across all rooms in view. */
-  indent: number;
-  /** The timetable is one stop for the Tab key, and arrow keys move within it. */
-  tabStop: boolean;
-  takesFocus: boolean;
   onFocus: (id: string) => void;
   onOpen: (id: string) => void;
 }
@@ -38,10 +29,15 @@ function tint(color: string): string {
   return `rgb(${channel(1)}, ${channel(3)}, ${channel(5)})`;
 }
 
-export function TimetableCell({ cell, session, event, own, now, takesFocus, ...props }: Props): ReactNode {
-  const ref = useRef<View>(null);
-  useEffect(() => void (takesFocus && ref.current?.focus()), [takesFocus]);
-
+/** Scrolling draws the grid again and again, and leaves the cells that stay as they are. */
+export const TimetableCell = memo(function TimetableCell({
+  cell,
+  session,
+  event,
+  own,
+  now,
+  ...props
+}: Props): ReactNode {
   const { entry, badges } = seatStatus(session, event, own, now);
   const muted = session.isBreak || session.cancelled;
   const held = !muted && Boolean(entry?.booking || entry?.speaking);
@@ -49,60 +45,28 @@ export function TimetableCell({ cell, session, event, own, now, takesFocus, ...p
   const time = clockRange(session, event);
   const state = dotted(...badges.map(({ label }) => label), props.sponsorName && `Sponsored by ${props.sponsorName}`);
   const facts = dotted(time, state, cell.spans && session.room, speakerNames(session));
-  const lines = Math.max(1, Math.floor((cell.height - GAP - 6) / (LINE * props.fontScale)));
-  const titleLines = Math.min(3, Math.max(1, lines - 1));
+  const box = {
+    left: cell.left + CELL_GAP,
+    top: cell.top + CELL_GAP / 2,
+    width: cell.width - 2 * CELL_GAP,
+    height: cell.height - CELL_GAP,
+  };
+  const lines = Math.max(2, Math.floor((box.height - 2 * PADDING) / (LINE * props.fontScale)));
+  const titleLines = Math.min(3, lines - 1);
 
   return (
-    <Touchable
-      ref={ref}
+    <CellBox
+      box={box}
       label={dotted(session.title, time, session.room, state)}
-      tabIndex={props.tabStop ? 0 : -1}
+      title={{ text: session.title, color: held ? colors.onTeal : colors.text, lines: titleLines }}
+      facts={{ text: facts, color: held ? colors.onTealSoft : colors.text, lines: lines - titleLines }}
+      struck={session.cancelled}
+      fill={held ? colors.teal : muted ? tones.neutral.fill : trackFill}
+      edge={muted ? colors.fieldEdge : cell.slot.color}
+      tabStop={props.tabStop}
+      takesFocus={props.takesFocus}
       onFocus={() => props.onFocus(session.id)}
       onPress={() => props.onOpen(session.id)}
-      style={[
-        styles.cell,
-        {
-          left: cell.left + GAP,
-          top: cell.top + GAP / 2,
-          width: cell.width - 2 * GAP,
-          height: cell.height - GAP,
-          paddingLeft: space.sm + props.indent,
-          borderLeftColor: muted ? colors.fieldEdge : cell.slot.color,
-          backgroundColor: held ? colors.teal : muted ? tones.neutral.fill : trackFill,
-        },
-      ]}
-    >
-      <Text
-        variant="control"
-        color={held ? colors.onTeal : colors.text}
-        numberOfLines={titleLines}
-        style={[styles.line, session.cancelled && styles.struck]}
-      >
-        {session.title}
-      </Text>
-      {lines > 1 && (
-        <Text
-          variant="secondary"
-          color={held ? colors.onTealSoft : colors.text}
-          numberOfLines={lines - titleLines}
-          style={styles.line}
-        >
-          {facts}
-        </Text>
-      )}
-    </Touchable>
+    />
   );
-}
-
-const styles = StyleSheet.create({
-  cell: {
-    position: 'absolute',
-    overflow: 'hidden',
-    borderRadius: radius.sm,
-    borderLeftWidth: 4,
-    paddingRight: space.sm,
-    paddingVertical: 3,
-  },
-  line: { lineHeight: LINE, flexShrink: 0 },
-  struck: { textDecorationLine: 'line-through' },
 });

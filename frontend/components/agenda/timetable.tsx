@@ -1,3 +1,4 @@
+import type { Sponsor } from '@event-companion/contract';
 import { clockTime } from '@event-companion/contract/shared/local-time';
 import { type ReactNode, use, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,8 +12,9 @@ import { useNow } from '@/hooks/use-now';
 import { withCount } from '@/hooks/use-sessions';
 import { useSponsors } from '@/hooks/use-sponsors';
 import { colors, radius, space } from '@/styles/tokens';
+import type { OwnAgenda } from '@/utils/own-agenda';
 import { type Direction, intersects, layOutTimetable, neighbour, type TimetableLayout } from '@/utils/timetable-layout';
-import { Pane } from './pane';
+import { KeptInView, Pane } from './pane';
 import type { Offset } from './pane-props';
 import { SessionPreview } from './session-preview';
 import { TimetableCell } from './timetable-cell';
@@ -34,25 +36,27 @@ interface Size {
 function RoomNames({ rooms }: Pick<TimetableLayout, 'rooms'>): ReactNode {
   return rooms.map(({ name, left, width }) => (
     <View key={name} style={[styles.room, { left, width }]}>
-      <Text variant="control" color={colors.onTeal} numberOfLines={1}>
-        {name}
-      </Text>
+      <KeptInView left={left} width={width}>
+        <Text variant="control" color={colors.onTeal} numberOfLines={1} style={styles.roomName}>
+          {name}
+        </Text>
+      </KeptInView>
     </View>
   ));
 }
 
 interface GridProps {
   agenda: Agenda;
+  own: OwnAgenda;
+  sponsors: Sponsor[] | undefined;
   layout: TimetableLayout;
   size: Size;
   fontScale: number;
   onOpen: (id: string) => void;
 }
 
-function Grid({ agenda: { event, counts }, layout, size, fontScale, onOpen }: GridProps): ReactNode {
+function Grid({ agenda: { event, counts }, own, sponsors, layout, size, fontScale, onOpen }: GridProps): ReactNode {
   const now = useNow();
-  const own = useOwnAgenda();
-  const sponsors = useSponsors(event.id, Infinity).data;
   const nowTop = layout.topOf(now);
   const underWay = nowTop >= 0 && nowTop <= layout.height;
   const initialY = underWay ? Math.max(0, Math.min(nowTop - size.height / 4, layout.height - size.height)) : 0;
@@ -134,7 +138,6 @@ function Grid({ agenda: { event, counts }, layout, size, fontScale, onOpen }: Gr
             now={now}
             fontScale={fontScale}
             sponsorName={sponsors?.find(({ id }) => id === session.sponsorId)?.name}
-            indent={cell.spans && x > 0 ? x + STEP : 0}
             tabStop={cell === tabStop}
             takesFocus={session.id === steeredId}
             onFocus={noteFocus}
@@ -150,6 +153,8 @@ function Grid({ agenda: { event, counts }, layout, size, fontScale, onOpen }: Gr
 /** One day as rooms against hours. Only the cells in view are drawn. */
 export function Timetable({ agenda }: { agenda: Agenda }): ReactNode {
   const { event, slots, programme, counts } = agenda;
+  const own = useOwnAgenda();
+  const sponsors = useSponsors(event.id, Infinity).data;
   const frame = use(PageFrame);
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
   const panel = useRef<View>(null);
@@ -184,6 +189,8 @@ export function Timetable({ agenda }: { agenda: Agenda }): ReactNode {
           <Grid
             key={agenda.selection}
             agenda={agenda}
+            own={own}
+            sponsors={sponsors}
             layout={layout}
             size={size}
             fontScale={fontScale}
@@ -209,7 +216,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  room: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center', paddingHorizontal: space.md },
+  room: { position: 'absolute', top: 0, bottom: 0 },
+  roomName: { marginVertical: 'auto', paddingHorizontal: space.md },
   hour: {
     position: 'absolute',
     left: 0,
