@@ -1,25 +1,30 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useWide } from '@/hooks/use-wide';
 import { hasRealKeyboard } from '@/services/browser';
 import { space } from '@/styles/tokens';
+
+/** More would fill the screen where the row is pinned. */
+const MOST_WRAPPED = 12;
 
 interface Props extends ViewProps {
   /** On a phone, it scrolls through the page's gutters. */
   bleeds?: boolean;
 }
 
-/** Chips wrap on a wide screen. On a narrow one they scroll sideways, with a scrollbar where there is a mouse. */
+/** Chips scroll sideways under a finger. For a mouse they wrap, or get a scrollbar where they are many or room is short. */
 export function ChipRow({ bleeds, style, ...props }: Props): ReactNode {
-  if (useWide()) return <View {...props} style={[styles.chips, styles.wraps, style]} />;
+  const [wide, mouse] = [useWide(), hasRealKeyboard()];
+  if (wide && mouse && Children.count(props.children) <= MOST_WRAPPED)
+    return <View {...props} style={[styles.chips, styles.wraps, style]} />;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={hasRealKeyboard()}
+      showsHorizontalScrollIndicator={mouse}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, bleeds && styles.bleeds]}
+      style={[styles.scroller, bleeds && !wide && styles.bleeds]}
     >
-      <View {...props} style={[styles.chips, bleeds && styles.gutters, style]} />
+      <View {...props} style={[styles.chips, bleeds && !wide && styles.gutters, style]} />
     </ScrollView>
   );
 }
