@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { Worker } from 'node:worker_threads';
 import type { TableFormat } from '@event-companion/contract/shared/tables';
 import { stringify } from 'csv-stringify/sync';
 import type { Row as SheetRow } from 'write-excel-file/node';
 import { inBatches } from './columns';
+import { onOwnThread } from './own-thread';
 import type { FileReply } from './replies';
 import { mapInTurns } from './turns';
 
@@ -36,10 +34,7 @@ async function toCsv(headers: string[], body: Value[][]): Promise<string> {
   return `\uFEFF${parts.join('')}`;
 }
 
-/** The library writes a sheet without a pause, a second for every 10,000 rows, so it gets a thread of its own. */
-const WRITE_WORKBOOK = `
-  const { parentPort, workerData: { library, rows, options } } = require('node:worker_threads');
-  require(library)(rows.map((row) => JSON.parse(row)), options).toBuffer().then((bytes) => parentPort.postMessage(bytes));`;
+const WRITE_WORKBOOK = '(write, { rows, options }) => write(rows.map((row) => JSON.parse(row)), options).toBuffer()';
 
 /** Text cells are formatted as text, so a spreadsheet neither runs them nor reads them as numbers. */
 async function toXlsx(headers: string[], body: Value[][]): Promise<Buffer> {
@@ -48,16 +43,14 @@ async function toXlsx(headers: string[], body: Value[][]): Promise<Buffer> {
   const cellsOf = (values: Value[]): SheetRow =>
     values.map((value) => (typeof value === 'number' ? value : value ? { value, format: '@' } : null));
   const heading: SheetRow = headers.map((value) => ({ value, fontWeight: 'bold' }));
-  const workerData = {
-    library: createRequire(import.meta.url).resolve('write-excel-file/node'),
+  const sheet = {
     rows: [JSON.stringify(heading), ...(await mapInTurns(body, (values) => JSON.stringify(cellsOf(values))))],
     options: {
       stickyRowsCount: 1,
       columns: await mapInTurns(headers, (header, index) => ({ width: Math.min(50, widthOf(header, index) + 2) })),
     },
   };
-  const [bytes] = await once(new Worker(WRITE_WORKBOOK, { eval: true, execArgv: [], workerData }), 'message');
-  return Buffer.from(bytes as Uint8Array);
+  return Buffer.from(await onOwnThread<Uint8Array>('write-excel-file/node', WRITE_WORKBOOK, sheet));
 }
 
 export async function exportTable<Row>({ name, format, columns, rows }: TableExport<Row>): Promise<FileReply> {

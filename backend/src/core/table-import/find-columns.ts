@@ -1,6 +1,7 @@
 import type { ColumnMapping } from '@event-companion/contract';
 import { fold } from '@event-companion/contract/shared/search';
 import { invalid } from '../refusal';
+import { mapInTurns } from '../turns';
 import { filledCount, type Grid } from './grid';
 
 export interface ImportField {
@@ -48,11 +49,11 @@ export interface Header {
 }
 
 /** The row that names the most fields. Where none names any, the first of the fullest rows above the data. */
-export function findHeader(top: Grid, fields: Fields, mapping: ColumnMapping = {}): Header {
+export async function findHeader(top: Grid, fields: Fields, mapping: ColumnMapping = {}): Promise<Header> {
   const asked = Object.values(mapping).flatMap((column) => (typeof column === 'string' ? headerKey(column) : []));
   const isData = (cells: string[]): boolean =>
     Object.values(fields).some(({ looksLike }) => looksLike && cells.some(looksLike));
-  const scores = top.map((cells) =>
+  const scores = await mapInTurns(top, (cells) =>
     isData(cells)
       ? 0
       : namedColumns(cells, fields).size + cells.filter((cell) => cell && asked.includes(headerKey(cell))).length,

@@ -9,7 +9,7 @@ export interface Reading {
   sheet?: string;
   /** Enough rows to find the header in. */
   top: Grid;
-  whole: () => Grid;
+  whole: () => Promise<Grid>;
 }
 
 export const TOP_ROWS = 100;

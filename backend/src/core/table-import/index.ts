@@ -2,6 +2,7 @@ import type { ColumnMapping, ImportProblem, TableLayout } from '@event-companion
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
 import { fileTypeFromBuffer } from 'file-type';
 import { invalid } from '../refusal';
+import { forEachInTurns } from '../turns';
 import { chosenColumns, commonWidth, findHeader, guessColumns, type ImportField } from './find-columns';
 import { filledCount, type Reading, tooManyRows, TOP_ROWS, unreadable } from './grid';
 import { csvReadings } from './read-csv';
@@ -55,13 +56,14 @@ export async function readTable<Field extends string>(
   fields: Record<Field, ImportField>,
   { mapping, dryRun }: { mapping?: ColumnMapping; dryRun?: boolean } = {},
 ): Promise<Table<Field>> {
-  const [best] = (await readingsOf(bytes))
-    .map((reading) => {
-      const top = reading.top.map((cells) => cells.slice(0, MAX_IMPORT_COLUMNS));
-      return { ...reading, ...findHeader(top, fields, mapping), width: reading.sheet ? 0 : commonWidth(top) };
-    })
-    .sort((a, b) => b.named - a.named || b.width - a.width);
-  const grid = best?.whole() ?? [];
+  const judged = [];
+  for (const reading of await readingsOf(bytes)) {
+    const top = reading.top.map((cells) => cells.slice(0, MAX_IMPORT_COLUMNS));
+    const header = await findHeader(top, fields, mapping);
+    judged.push({ ...reading, ...header, width: reading.sheet ? 0 : commonWidth(top) });
+  }
+  const [best] = judged.sort((a, b) => b.named - a.named || b.width - a.width);
+  const grid = (await best?.whole()) ?? [];
   if (!best || !grid.some(filledCount)) throw unreadable('The file has no rows.');
 
   const titles = grid[best.index] ?? [];
@@ -100,7 +102,7 @@ export async function readTable<Field extends string>(
     return { ...table, problems: [{ row: layout.headerRow ?? 1, message }] };
   }
 
-  for (const { row, cells } of body) {
+  await forEachInTurns(body, ({ row, cells }) => {
     if (filledCount(cells.slice(width)) > 0) {
       const message =
         'This row has more cells than the header. Put quotation marks around text that holds the separator.';
@@ -109,6 +111,6 @@ export async function readTable<Field extends string>(
       const values = entries.map(([field]) => [field, cells[positions.get(field) ?? -1] ?? '']);
       table.rows.push({ row, cells: Object.fromEntries(values) as Record<Field, string> });
     }
-  }
+  });
   return table;
 }

@@ -1,12 +1,15 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse';
 import { cleanCell, type Grid, type Reading, tooManyRows, TOP_ROWS, unreadable } from './grid';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** Leaves room for a blank line after every row. */
 const MAX_LINES = 3 * MAX_IMPORT_ROWS;
+const SLICE_BYTES = 2048;
 
 /** The apostrophe that an export puts before a cell that would otherwise run as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
@@ -28,8 +31,13 @@ export function decodeText(bytes: Buffer): string {
   throw unreadable(NOT_UTF8);
 }
 
-function split(text: string, delimiter: string, to: number, forgiving: boolean): Grid {
-  const records = parse(text, {
+/** A little at a time, so that other requests are served between. */
+async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) yield nextTurn(bytes.subarray(at, at + SLICE_BYTES));
+}
+
+function split(utf8: Buffer, delimiter: string, to: number, forgiving: boolean): Promise<Grid> {
+  const parser = parse({
     delimiter,
     to,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -37,13 +45,14 @@ function split(text: string, delimiter: string, to: number, forgiving: boolean):
     relax_quotes: true,
     ltrim: delimiter !== '\t',
     skip_records_with_error: forgiving,
+    on_record: (cells: string[]) => cells.map((cell) => cleanCell(cell.replace(FORMULA_GUARD, ''))),
   });
-  return records.map((cells) => cells.map((cell) => cleanCell(cell.replace(FORMULA_GUARD, ''))));
+  return Readable.from(slicesOf(utf8)).pipe(parser).toArray();
 }
 
-function splitWhole(text: string, delimiter: string): Grid {
+async function splitWhole(utf8: Buffer, delimiter: string): Promise<Grid> {
   try {
-    const grid = split(text, delimiter, MAX_LINES + 1, false);
+    const grid = await split(utf8, delimiter, MAX_LINES + 1, false);
     if (grid.length > MAX_LINES) throw tooManyRows();
     return grid;
   } catch (error) {
@@ -52,13 +61,15 @@ function splitWhole(text: string, delimiter: string): Grid {
   }
 }
 
-export function csvReadings(bytes: Buffer): Reading[] {
+export function csvReadings(bytes: Buffer): Promise<Reading[]> {
   const decoded = decodeText(bytes);
   // Excel takes a first line such as `sep=;` as the separator, and does not count it as a row.
   const [hint = '', named] = /^"?sep=([^"\r\n])"?\r?\n/i.exec(decoded) ?? [];
-  const text = decoded.slice(hint.length);
-  return (named ? [named] : SEPARATORS).map((separator) => ({
-    top: split(text, separator, TOP_ROWS, true),
-    whole: () => splitWhole(text, separator),
-  }));
+  const utf8 = Buffer.from(decoded.slice(hint.length));
+  return Promise.all(
+    (named ? [named] : SEPARATORS).map(async (separator) => ({
+      top: await split(utf8, separator, TOP_ROWS, true),
+      whole: () => splitWhole(utf8, separator),
+    })),
+  );
 }

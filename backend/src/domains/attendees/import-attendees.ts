@@ -1,11 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ImportChange, ImportProblem, RegistrationType } from '@event-companion/contract';
 import { TYPE_LABELS } from '@event-companion/contract/shared/registration-types';
 import { and, desc, eq } from 'drizzle-orm';
-import { inBatches, isAnyOf } from '../../core/columns';
+import { isAnyOf } from '../../core/columns';
 import type { Context } from '../../core/context';
 import type { Request, Result } from '../../core/domain';
 import { readTable, type TableRow } from '../../core/table-import';
+import { forEachInTurns } from '../../core/turns';
 import { correctPeople, ensurePeople, type NamedPerson } from '../accounts/public';
 import { users } from '../accounts/tables';
 import { lockEvent, placesLeft } from '../events/public';
@@ -48,23 +48,20 @@ async function readPeople(
 ): Promise<{ people: Listed[]; problems: ImportProblem[] }> {
   const people = new Map<string, Listed>();
   const problems: ImportProblem[] = [];
-  for (const batch of inBatches(rows, 100)) {
-    await setImmediate();
-    for (const { row, cells } of batch) {
-      const { person, problem } = readPerson(cells, services.settings.phoneRegion);
-      const earlier = person && people.get(person.email);
-      // Other systems list someone who cancelled and came back twice, and the row that stands is the one to read.
-      if (earlier && (!earlier.notComing || person.notComing)) {
-        problems.push({
-          row,
-          message: `${person.email} is also on row ${earlier.row}, which is the one that is read.`,
-        });
-        continue;
-      }
-      if (person) people.set(person.email, { ...person, row });
-      if (problem) problems.push({ row, message: problem });
+  await forEachInTurns(rows, ({ row, cells }) => {
+    const { person, problem } = readPerson(cells, services.settings.phoneRegion);
+    const earlier = person && people.get(person.email);
+    // Other systems list someone who cancelled and came back twice, and the row that stands is the one to read.
+    if (earlier && (!earlier.notComing || person.notComing)) {
+      problems.push({
+        row,
+        message: `${person.email} is also on row ${earlier.row}, which is the one that is read.`,
+      });
+      return;
     }
-  }
+    if (person) people.set(person.email, { ...person, row });
+    if (problem) problems.push({ row, message: problem });
+  });
   return { people: [...people.values()], problems };
 }
 
