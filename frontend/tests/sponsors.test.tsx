@@ -48,6 +48,7 @@ test('a representative calls a lead in a tap', async () => {
   await openApp(`/sponsors/${id}/leads`, rep);
   fireEvent.press(await screen.findByRole('button', { name: 'Ana Díaz, New' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+  await screen.findByText('+1 202 555 0123');
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550123'));
 });
 

@@ -13,6 +13,8 @@ const enquiry = z.object({
   contactName: z.string(),
   email: z.string(),
   phone: z.string().nullable(),
+  /** The same number, spaced for reading. Only in replies whose screen shows it. */
+  phoneText: z.string().nullable().optional(),
   message: z.string(),
   tier: tier.nullable(),
   status,

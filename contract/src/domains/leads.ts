@@ -12,6 +12,8 @@ const contact = z.object({
   company: z.string().nullable(),
   email: z.string(),
   phone: z.string().nullable(),
+  /** The same number, spaced for reading. Only in replies whose screen shows it. */
+  phoneText: z.string().nullable().optional(),
 });
 export type LeadContact = z.output<typeof contact>;
 

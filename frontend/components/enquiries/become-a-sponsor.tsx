@@ -90,7 +90,7 @@ function EnquiryForm({ event, onSent }: { event: Event; onSent: () => void }): R
       company: me.company ?? '',
       contactName: me.name,
       email: me.email,
-      phone: me.phone ?? '',
+      phone: me.phoneText ?? me.phone ?? '',
       tier: '' as Tier | '',
       message: '',
     },

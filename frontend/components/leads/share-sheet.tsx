@@ -19,6 +19,7 @@ const FIELDS = [
 ] as const;
 
 export function ContactFields({ contact }: { contact: LeadContact }): ReactNode {
+  const shown = { ...contact, phone: contact.phoneText ?? contact.phone };
   return (
     <Column gap="sm" style={styles.fields}>
       {FIELDS.map(([field, label]) => (
@@ -27,7 +28,7 @@ export function ContactFields({ contact }: { contact: LeadContact }): ReactNode 
             {label}
           </Text>
           <Text selectable variant={contact[field] ? 'strong' : 'secondary'} style={styles.value}>
-            {contact[field] || 'Not given'}
+            {shown[field] || 'Not given'}
           </Text>
         </Row>
       ))}

@@ -82,7 +82,7 @@ function PollFieldsForm({ event, poll }: { event: Event; poll?: Poll }): ReactNo
           message="The questions can no longer change. The rest can."
         />
       ) : (
-        <QuestionsField kind={kind} refusal={save.error} {...form.field('questions')} />
+        <QuestionsField kind={kind} {...form.nested('questions')} />
       )}
       <SelectField
         label="Session"

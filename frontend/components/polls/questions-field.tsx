@@ -6,9 +6,8 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chips } from '@/components/ui/choices';
 import { Column, Row } from '@/components/ui/layout';
-import type { FieldState } from '@/hooks/use-form';
+import type { NestedState } from '@/hooks/use-form';
 import type { PollFields } from '@/hooks/use-polls';
-import type { ApiError } from '@/services/api-error';
 
 export interface QuestionDraft {
   text: string;
@@ -39,17 +38,14 @@ export function questionsToSave(kind: Poll['kind'], drafts: QuestionDraft[]): Po
   }));
 }
 
-interface Props extends FieldState<QuestionDraft[]> {
+interface Props extends NestedState<QuestionDraft[]> {
   kind: Poll['kind'];
-  refusal: ApiError | null;
 }
 
-export function QuestionsField({ kind, value, onChange, error, refusal }: Props): ReactNode {
+export function QuestionsField({ kind, value, onChange, error, errorAt }: Props): ReactNode {
   const isSurvey = kind === 'survey';
   const edit = (index: number, changes: Partial<QuestionDraft>): void =>
     onChange(value.map((draft, at) => (at === index ? { ...draft, ...changes } : draft)));
-  const problem = (index: number, part: keyof QuestionDraft): string | undefined =>
-    Object.entries(refusal?.fields ?? {}).find(([path]) => path.startsWith(`questions.${index}.${part}`))?.[1];
 
   return (
     <Column>
@@ -61,7 +57,7 @@ export function QuestionsField({ kind, value, onChange, error, refusal }: Props)
               label={name}
               value={draft.text}
               onChange={(text) => edit(index, { text })}
-              error={problem(index, 'text')}
+              error={errorAt(index, 'text')}
             />
             {isSurvey && (
               <Row>
@@ -89,7 +85,7 @@ export function QuestionsField({ kind, value, onChange, error, refusal }: Props)
                 hint="One on each line."
                 value={draft.options}
                 onChange={(options) => edit(index, { options })}
-                error={problem(index, 'options')}
+                error={errorAt(index, 'options')}
               />
             )}
           </Card>

@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/text-field';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { useApiAction } from '@/hooks/use-api';
-import type { FieldState } from '@/hooks/use-form';
+import type { NestedState } from '@/hooks/use-form';
 import type { PickedFile } from '@/services/api';
 import { pickFile } from '@/services/pick-file';
 import { toastProblem } from '@/stores/toast';
@@ -46,7 +46,7 @@ function Rows({ noun, kind, texts, errorAt, onEdit, onRemove }: RowsProps): Reac
   ));
 }
 
-type TextsProps = FieldState<string[]> & Pick<RowsProps, 'noun' | 'kind' | 'errorAt'> & { most?: number };
+type TextsProps = NestedState<string[]> & Pick<RowsProps, 'noun' | 'kind'> & { most?: number };
 
 export function TextsField({ value, onChange, error, most = Infinity, ...rows }: TextsProps): ReactNode {
   return (
@@ -71,12 +71,7 @@ export function TextsField({ value, onChange, error, most = Infinity, ...rows }:
 }
 
 /** Uploads a file as soon as it is chosen. A failed upload keeps the choice, for a retry. */
-export function BrochuresField({
-  value,
-  onChange,
-  error,
-  errorAt,
-}: FieldState<Brochure[]> & Pick<RowsProps, 'errorAt'>): ReactNode {
+export function BrochuresField({ value, onChange, error, errorAt }: NestedState<Brochure[]>): ReactNode {
   const [chosen, setChosen] = useState<PickedFile>();
   const upload = useApiAction('POST /media', {
     errors: 'inline',

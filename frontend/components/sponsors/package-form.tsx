@@ -30,7 +30,6 @@ export function PackageForm({
   );
   const params = { id: eventId };
   const benefits = form.values.benefits.split('\n').filter((line) => line.trim() !== '');
-  const benefitError = Object.entries(save.error?.fields ?? {}).find(([name]) => name.startsWith('benefits'))?.[1];
 
   async function stopOffering(): Promise<void> {
     const question = {
@@ -60,13 +59,7 @@ export function PackageForm({
         hint="Leave empty for no limit. Each sponsor in this tier takes one."
         {...form.field('places')}
       />
-      <TextField
-        label="Benefits"
-        kind="paragraph"
-        hint="One on each line."
-        {...form.field('benefits')}
-        error={benefitError}
-      />
+      <TextField label="Benefits" kind="paragraph" hint="One on each line." {...form.field('benefits')} />
       {offered && (
         <Button look="destructive" label="Stop offering this package" busy={remove.busy} onPress={stopOffering} />
       )}

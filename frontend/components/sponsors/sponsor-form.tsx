@@ -57,10 +57,6 @@ export function SponsorForm({ eventId, page }: { eventId: string; page?: Sponsor
   );
   const { values } = form;
   const logoLook = useLogoLook(values.logoUrl);
-  const errorIn =
-    (name: string, part = '') =>
-    (index: number) =>
-      save.error?.fields[`${name}.${index}${part}`];
 
   function submit(): Promise<SponsorPage | undefined> {
     // Empty rows leave the form too, so that the server's messages stand beside the right ones.
@@ -129,10 +125,10 @@ export function SponsorForm({ eventId, page }: { eventId: string; page?: Sponsor
             noun="Link"
             kind="link"
             most={MAX_SPONSOR_LINKS}
-            errorAt={errorIn('links')}
-            {...form.field('links')}
+
+            {...form.nested('links')}
           />
-          <BrochuresField errorAt={errorIn('brochures', '.title')} {...form.field('brochures')} />
+          <BrochuresField {...form.nested('brochures')} />
           {isOrganizer && (
             <>
               <Section
@@ -142,8 +138,8 @@ export function SponsorForm({ eventId, page }: { eventId: string; page?: Sponsor
               <TextsField
                 noun="Representative"
                 kind="email"
-                errorAt={errorIn('repEmails')}
-                {...form.field('repEmails')}
+
+                {...form.nested('repEmails')}
               />
             </>
           )}

@@ -4,3 +4,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 export function phoneText(phone: string | null): string | null {
   return phone && (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone);
 }
+
+export function withPhoneText<Row extends { phone: string | null }>(row: Row): Row & { phoneText: string | null } {
+  return { ...row, phoneText: phoneText(row.phone) };
+}

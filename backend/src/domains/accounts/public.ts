@@ -6,7 +6,7 @@ import { searchColumns } from './search-columns';
 import { type UserRow, users } from './tables';
 
 export { authenticate } from './auth-tokens';
-export { phoneText } from './phone-text';
+export { phoneText, withPhoneText } from './phone-text';
 
 export interface NamedPerson {
   /** Lower case, as the contract's `email` field gives it. */

@@ -4,6 +4,7 @@ import { only } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { paging, wholeList } from '../../core/paging';
 import { Repeated } from '../../core/replies';
+import { withPhoneText } from '../accounts/public';
 import type { UserRow } from '../accounts/tables';
 import { lockEvent } from '../events/public';
 import { createSponsor, loadSponsor, presentPage } from '../sponsors/public';
@@ -83,8 +84,10 @@ export const enquiriesDomain: Domain = {
     handle('POST /enquiries', sendEnquiry),
     handle('GET /events/:id/enquiries/mine', listOwn),
     handle('GET /events/:id/enquiries', listEnquiries),
-    handle('GET /enquiries/:id', (request) => loadEnquiry(request, request.params.id)),
-    handle('PATCH /enquiries/:id', (request) => changeEnquiry(request, request.params.id, request.body)),
+    handle('GET /enquiries/:id', (request) => loadEnquiry(request, request.params.id).then(withPhoneText)),
+    handle('PATCH /enquiries/:id', (request) =>
+      changeEnquiry(request, request.params.id, request.body).then(withPhoneText),
+    ),
     handle('POST /enquiries/:id/sponsor', makeSponsor),
   ],
 };

@@ -4,6 +4,7 @@ import { only } from '../../core/database';
 import { type Domain, handle, type Request, type Result } from '../../core/domain';
 import { matchesSearch, paging } from '../../core/paging';
 import { notFound } from '../../core/refusal';
+import { withPhoneText } from '../accounts/public';
 import type { UserRow } from '../accounts/tables';
 import { askToShare, readRequest } from './ask-to-share';
 import { boothLink, boothPoster } from './booth';
@@ -50,13 +51,14 @@ async function qualifyLead(
   const lead = await loadLead(request, 'lock');
   announceLeads(request, lead.sponsorId);
   const search = leadSearch(lead, body.note ?? lead.note);
-  return only(
+  const changed = only(
     await db
       .update(leads)
       .set({ ...body, search })
       .where(eq(leads.id, lead.id))
       .returning(),
   );
+  return withPhoneText(changed);
 }
 
 /** The foreign key would remove the leads too, but not from the workspaces that are open. */
@@ -74,7 +76,7 @@ export const leadsDomain: Domain = {
     handle('GET /sponsors/:id/leads', listLeads),
     handle('GET /sponsors/:id/leads.csv', (request) => exportLeads(request, 'csv')),
     handle('GET /sponsors/:id/leads.xlsx', (request) => exportLeads(request, 'xlsx')),
-    handle('GET /sponsors/:id/leads/:leadId', (request) => loadLead(request)),
+    handle('GET /sponsors/:id/leads/:leadId', (request) => loadLead(request).then(withPhoneText)),
     handle('PATCH /sponsors/:id/leads/:leadId', qualifyLead),
     handle('GET /sponsors/:id/leads/:leadId/vcard', async (request) => toVcard(await loadLead(request))),
     handle('POST /sponsors/:id/lead-requests', askToShare),

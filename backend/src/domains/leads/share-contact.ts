@@ -4,6 +4,7 @@ import { only } from '../../core/database';
 import type { Request, Result } from '../../core/domain';
 import { wholeList } from '../../core/paging';
 import { Repeated } from '../../core/replies';
+import { withPhoneText } from '../accounts/public';
 import { events } from '../events/tables';
 import { loadSponsor } from '../sponsors/public';
 import { sponsors } from '../sponsors/tables';
@@ -82,5 +83,8 @@ export async function listSharedContacts({
     .where(and(eq(leadRequests.userId, user.id), isNull(leadRequests.answeredAt)))
     .orderBy(desc(leadRequests.createdAt));
   const waiting = asked.filter(({ sponsor }) => !shared.some((row) => row.sponsor.id === sponsor.id));
-  return wholeList([...waiting.map((row) => ({ ...row, shared: null })), ...shared]);
+  return wholeList([
+    ...waiting.map((row) => ({ ...row, shared: null })),
+    ...shared.map((row) => ({ ...row, shared: withPhoneText(row.shared) })),
+  ]);
 }
