@@ -108,3 +108,9 @@ test.each(['csv', 'xlsx'] as const)('any text comes back from a %s export as it 
   const notes = fc.sample(fc.string({ unit: piece, maxLength: 6 }), { seed: 7, numRuns: 300 });
   expect((await read(await exported(format, notes))).rows.map(({ cells }) => cells.note)).toEqual(notes);
 });
+
+test('a long file is read whole, wherever its slices cut a letter, a line end or a quoted cell', async () => {
+  const notes = Array.from({ length: 3000 }, (_, at) => `李é🙂 "${at}",\n${'ñ'.repeat(at % 7)}.`);
+  const { rows } = await read(await exported('csv', notes));
+  expect(rows.map(({ cells }) => cells.note)).toEqual(notes);
+});
