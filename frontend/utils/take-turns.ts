@@ -2,7 +2,7 @@
 export function takeTurns(): <Result>(work: () => Promise<Result>) => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();
   return (work) => {
-    const result = last.then(work);
+    const result = last.then(() => work());
     last = result.catch(() => undefined);
     return result;
   };
