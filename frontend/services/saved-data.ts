@@ -58,7 +58,13 @@ async function store(head: Head, pieces: string[]): Promise<void> {
   const rows = pieceKeys(head).map((name, index): [string, string] => [name, pieces[index] ?? '']);
   const write = (): Promise<void> => AsyncStorage.multiSet([...rows, [HEAD + head.key, JSON.stringify(head)]]);
   // Some browsers allow less than the budget.
-  await write().catch(() => drop(evictable).then(write));
+  await write()
+    .catch(() => drop(evictable).then(write))
+    .catch(async (error: unknown) => {
+      // The pieces that did fit would take the room of what must be kept.
+      if (head.retention === 'cache') await drop([head]);
+      throw error;
+    });
   const leftOver = heads.filter(({ key }) => key === head.key).flatMap((old) => pieceKeys(old).slice(head.pieces));
   if (leftOver.length > 0) await AsyncStorage.multiRemove(leftOver);
 }

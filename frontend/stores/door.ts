@@ -51,11 +51,18 @@ export function restoreDoor(eventId: string): Promise<void> {
       readSaved<Sighting[]>(seenKey(eventId)),
     ]);
     if (list) prepareSearch(list);
-    change(eventId, { list, listIsSaved: Boolean(list), seen });
+    change(eventId, { list, listIsSaved: list && true, seen });
   }
   const restored = restoring.get(eventId) ?? read();
   restoring.set(eventId, restored);
   return restored;
+}
+
+async function saveList(eventId: string, list: DoorList): Promise<void> {
+  const listIsSaved = await writeSaved(listKey(eventId), list, 'cache');
+  // An earlier copy would never be brought up to date again.
+  if (!listIsSaved) await removeSaved(listKey(eventId));
+  change(eventId, { listIsSaved });
 }
 
 /** Brings the list up to date, fetching only the parts that changed. Someone who is no longer staff loses it. */
@@ -70,7 +77,9 @@ export async function syncDoorList(eventId: string): Promise<void> {
   });
   const list = withChanges(held, reply);
   prepareSearch(list);
-  if (change(eventId, { list })) change(eventId, { listIsSaved: await writeSaved(listKey(eventId), list, 'cache') });
+  // A failed try can cost the other saved replies their room, so it is made again only with a shorter list.
+  const tooLong = doorOf(eventId).listIsSaved === false && held && list.people.length >= held.people.length;
+  if (change(eventId, { list }) && !tooLong) await saveList(eventId, list);
 }
 
 export function noteCheckIn(eventId: string, registrationId: string, checkedInAt: number | null): void {

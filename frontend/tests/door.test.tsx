@@ -5,6 +5,8 @@ import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { reachability } from '@/services/reachability';
+import { savedKeys, writeSaved } from '@/services/saved-data';
+import { doorOf, syncDoorList } from '@/stores/door';
 import { arrivalDays } from '@/utils/arrival-bars';
 import { AWAY_MS, HeldCodes } from '@/utils/held-codes';
 import { createEvent, openApp, organizer, person } from './support/app';
@@ -66,6 +68,24 @@ test('with the camera refused for good, the door offers Settings and checks in b
   fireEvent.changeText(screen.getByLabelText('Name, e-mail, company or code'), 'holm soren');
   fireEvent.press(screen.getByRole('button', { name: 'Check in Søren Holm' }));
   expect(await screen.findByText('Søren Holm · General')).toBeTruthy();
+});
+
+test('a door list that outgrows the device is announced, still answers offline, and costs nothing that is kept', async () => {
+  const { registrations } = await openDoor({ granted: true, canAskAgain: true }, 'Ana Díaz');
+  const [{ eventId, qrToken }] = registrations;
+  await writeSaved('kept', 'x'.repeat(4_700_000), 'keep');
+  const { list } = doorOf(eventId);
+  list!.people.push(...Array(2000).fill([list!.people[0]![0], 'Someone '.repeat(10), 'general', null, '', '']));
+  await act(() => syncDoorList(eventId));
+  expect(screen.getByText('The door list does not fit on this device')).toBeTruthy();
+  expect(screen.queryByText(/Works offline/)).toBeNull();
+
+  act(() => reachability.set(false));
+  await hold(qrToken);
+  await screen.findByText('On the list');
+  expect(await savedKeys()).toEqual(expect.arrayContaining(['kept', `door-seen:${eventId}`]));
+  expect(await savedKeys()).not.toContain(`door-list:${eventId}`);
+  act(() => reachability.set(true));
 });
 
 test('a code counts again only after it has been out of view, also with another beside it', () => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { readSaved, removeSaved, writeSaved } from '@/services/saved-data';
+import { readSaved, removeSaved, savedKeys, writeSaved } from '@/services/saved-data';
 
 const rows = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).map(([, value]) => value!);
 const megabyte = 'x'.repeat(1_000_000);
@@ -27,4 +27,22 @@ test('the oldest cached values make room, and kept ones never do', async () => {
 
   expect(await writeSaved('too large', megabyte.repeat(4), 'cache')).toBe(false);
   expect(await Promise.all(['credential', 'd'].map(present))).toEqual([true, true]);
+});
+
+test('a value that the device refuses halfway leaves no pieces behind', async () => {
+  await writeSaved('credential', 'code', 'keep');
+  const before = await rows();
+  const multiSet = jest.mocked(AsyncStorage.multiSet);
+  const write = multiSet.getMockImplementation()!;
+  const writeFirst: typeof write = (pairs) => write(pairs.slice(0, 1)).then(() => Promise.reject(new Error('Full')));
+  multiSet.mockImplementationOnce(writeFirst).mockImplementationOnce(writeFirst);
+  expect(await writeSaved('list', megabyte, 'cache')).toBe(false);
+  expect((await rows()).length).toBe(before.length);
+  expect(await readSaved('credential')).toBe('code');
+});
+
+test('the keys are listed whatever was read just before', async () => {
+  await writeSaved('seen', ['Ana'], 'keep');
+  await readSaved('seen');
+  expect(await savedKeys()).toContain('seen');
 });

@@ -23,7 +23,7 @@ import { admit, type Shown } from '@/stores/door-scans';
 import { toast } from '@/stores/toast';
 import { space } from '@/styles/tokens';
 import type { DoorVerdict } from '@/utils/door-verdicts';
-import { DoorActivity, DoorCount, ListState, PrintDoorList } from './door-activity';
+import { DoorActivity, DoorCount, ListState, PrintDoorList, UnsavedListWarning } from './door-activity';
 import { SearchResults } from './search-results';
 import { SeenBanner, SeenSheet } from './seen-offline';
 import { type WalkInDraft, WalkInSheet } from './walk-in-sheet';
@@ -91,7 +91,8 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
   }
 
   function openWalkIn(): void {
-    if (query && !draft.name && !draft.email) setDraft({ ...draft, [query.includes('@') ? 'email' : 'name']: query });
+    if (query && !draft.name && !draft.email)
+      setDraft({ ...draft, ...(query.includes('@') ? { email: query } : { name: query }) });
     setSheet('walk-in');
   }
 
@@ -146,6 +147,7 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
           ) : (
             <>
               <SeenBanner door={door} onReview={() => setSheet('seen')} />
+              <UnsavedListWarning door={door} />
               <DoorActivity event={event} door={door} status={status} rows={wide ? 6 : 3} />
             </>
           )}

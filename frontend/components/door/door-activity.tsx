@@ -1,6 +1,7 @@
 import type { Event, Reply } from '@event-companion/contract';
 import { type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/banner';
 import { Button, Ink } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -68,15 +69,16 @@ export function ListState({ event, door: { list, listIsSaved } }: Pick<Props, 'e
   const now = useNow();
   function describe(): string {
     if (!list) return online ? 'Saving the door list for offline use…' : 'No door list is saved on this device.';
-    if (listIsSaved === false) return 'No room to save the door list. It lasts while the app is open.';
+    if (listIsSaved === false) return `${counted(list.people.length, 'name')} loaded, but not saved.`;
     return `${counted(list.people.length, 'name')} saved at ${clockOrDay(list.savedAt, event, now)}. Works offline.`;
   }
-  const color = list && listIsSaved !== false ? colors.success : colors.caution;
+  const ready = list && listIsSaved !== false;
+  const color = ready ? colors.success : colors.caution;
   const zone = zoneNote(event);
   return (
     <Column gap="none">
       <Row style={styles.state}>
-        <Icon name={list ? 'cloud-done-outline' : 'cloud-download-outline'} color={color} />
+        <Icon name={ready ? 'cloud-done-outline' : 'cloud-download-outline'} color={color} />
         <Text variant="secondary" color={color} style={styles.shrink}>
           {describe()}
         </Text>
@@ -85,6 +87,16 @@ export function ListState({ event, door: { list, listIsSaved } }: Pick<Props, 'e
         {dotted(event.title, zone)}
       </Text>
     </Column>
+  );
+}
+
+export function UnsavedListWarning({ door }: Pick<Props, 'door'>): ReactNode {
+  if (!door.list || door.listIsSaved !== false) return null;
+  return (
+    <Banner
+      title="The door list does not fit on this device"
+      message="Keep the app open. Scanning works offline until it is closed, and then needs the network to load the list again."
+    />
   );
 }
 
