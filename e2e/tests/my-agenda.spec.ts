@@ -124,4 +124,15 @@ test('attendance is recorded from the projected room code, by typing it, by a ti
   await expect(shown(staff, '4 attended')).toBeVisible();
   await button(staff, 'Undo').click();
   await expect(shown(staff, '3 attended')).toBeVisible();
+
+  // Someone with no seat and a dead phone.
+  await arrive('Zoe Adler');
+  await button(staff, 'Back').click();
+  await staff.getByRole('searchbox').fill('zoe');
+  await expect(button(staff, /^Mark attended: /)).toHaveCount(1);
+  await scene.change(talk, { seats: 7 });
+  await button(staff, 'Mark attended: Zoe Adler').click();
+  await expect(staff.getByTestId('verdict')).toHaveText('AttendedZoe Adler');
+  await expect(staff.getByRole('checkbox', { name: 'Zoe Adler' })).toBeChecked();
+  await expect(button(staff, /^Mark attended: /)).toHaveCount(0);
 });

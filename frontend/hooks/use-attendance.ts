@@ -1,4 +1,4 @@
-import type { Clash, Event, Reply, RosterEntry, SessionDemand } from '@event-companion/contract';
+import type { Attendee, Clash, Event, Reply, RosterEntry, SessionDemand } from '@event-companion/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { ApiError } from '@/services/api-error';
@@ -37,6 +37,15 @@ export function useRoom(eventId: string, sessionId: string): Loadable<Room> {
 export function useRoster(sessionId: string, q: string): Loadable<RosterEntry[]> {
   const target = { params: { id: sessionId }, query: { q: q || undefined } };
   return useApiList('GET /sessions/:id/roster', target, { keepPrevious: true, staleTime: 0 });
+}
+
+/** Those whom the same search finds among the event's registrants. Known once the whole of `roster` is read. */
+export function useWithoutSeat(eventId: string, q: string, roster: Loadable<RosterEntry[]>): Attendee[] {
+  const target = { params: { id: eventId }, query: { q } };
+  const found = useApiQuery('GET /events/:id/registrations', target, { enabled: q !== '', staleTime: 0 });
+  if (!q || !found.data || !roster.data || roster.loadMore) return [];
+  const seated = new Set<string | null>(roster.data.map(({ userId }) => userId));
+  return found.data.items.filter(({ userId }) => !seated.has(userId));
 }
 
 const pathsOf = (sessionId: string): string[] => [`/sessions/${sessionId}/attendance`, `/sessions/${sessionId}/roster`];
@@ -86,9 +95,11 @@ function explain(error: unknown, retry: (replace: string[]) => Promise<RoomVerdi
   };
 }
 
-async function markHolder(sessionId: string, code: string, replace?: string[]): Promise<RoomVerdict> {
+type Registrant = { code: string } | { registrationId: string };
+
+async function markRegistrant(sessionId: string, who: Registrant, replace?: string[]): Promise<RoomVerdict> {
   try {
-    const target = { params: { id: sessionId }, body: { code, replace } };
+    const target = { params: { id: sessionId }, body: { ...who, replace } };
     const { name, bookingId, alreadyAttended, checkedIn } = await api('POST /sessions/:id/attendance', target);
     const about = { detail: name, note: checkedIn ? undefined : 'Not checked in at the entrance yet.' };
     if (alreadyAttended) return { kind: 'welcome', title: 'Already marked', ...about };
@@ -96,14 +107,15 @@ async function markHolder(sessionId: string, code: string, replace?: string[]): 
       setAttended(bookingId, false).then(() => ({ kind: 'repeat', title: 'Mark removed', detail: name }));
     return { kind: 'accepted', title: 'Attended', ...about, remedy: { label: 'Undo', perform: undo } };
   } catch (error) {
-    return explain(error, (given) => markHolder(sessionId, code, given));
+    return explain(error, (given) => markRegistrant(sessionId, who, given));
   }
 }
 
-/** Marks the holders of scanned credentials as attending a session. */
-export function useRoomScans(sessionId: string): Pick<Verdicts<RoomVerdict>, 'verdict' | 'busy'> & {
+/** Marks people as attending a session, by their credential or by name, and gives a seat to those without. */
+export function useRoomMarks(sessionId: string): Pick<Verdicts<RoomVerdict>, 'verdict' | 'busy'> & {
   /** Resolves to whether the code was good. */
   scan: (text: string) => Promise<boolean>;
+  pick: (person: Attendee) => Promise<boolean>;
   action: { label: string; onPress: () => unknown } | undefined;
 } {
   const { verdict, busy, decide } = useVerdict<RoomVerdict>();
@@ -116,7 +128,9 @@ export function useRoomScans(sessionId: string): Pick<Verdicts<RoomVerdict>, 've
   return {
     verdict,
     busy,
-    scan: (text) => show(async () => wrongKind(text, 'credential') ?? markHolder(sessionId, text)),
+    scan: (text) => show(async () => wrongKind(text, 'credential') ?? markRegistrant(sessionId, { code: text })),
+    pick: ({ id, name }) =>
+      show(async () => ({ detail: name, ...(await markRegistrant(sessionId, { registrationId: id })) })),
     action: remedy && { label: remedy.label, onPress: () => show(remedy.perform) },
   };
 }

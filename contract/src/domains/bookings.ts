@@ -70,7 +70,7 @@ const demand = sessionOutline.extend({
 export type SessionDemand = z.output<typeof demand>;
 
 const person = z.object({ name: z.string(), company: z.string().nullable() });
-const rosterEntry = person.extend({ id, status: booking.shape.status });
+const rosterEntry = person.extend({ id, userId: id, status: booking.shape.status });
 export type RosterEntry = z.output<typeof rosterEntry>;
 
 const roomCode = z.object({ link: z.string(), shortCode: z.string(), opensAt: instant, closesAt: instant });
@@ -154,9 +154,14 @@ export const bookingEndpoints = {
   },
   'POST /sessions/:id/attendance': {
     summary:
-      "Marks a credential's holder attended, enrolling them first if need be. Refusals: NOT_VALID, NO_SEATS, CLASH, NOT_BOOKABLE, SPEAKING",
+      "Marks a registrant attended, by their credential's code or their registrationId, enrolling them first if need be. Refusals: NOT_VALID, NO_SEATS, CLASH, NOT_BOOKABLE, SPEAKING",
     access: 'staff',
-    body: z.object({ code, replace }),
+    body: z
+      .object({ code: code.optional(), registrationId: id.optional(), replace })
+      .refine((body) => (body.code === undefined) !== (body.registrationId === undefined), {
+        path: ['code'],
+        error: 'Send either a code or a registrationId.',
+      }),
     output: z.object({
       name: z.string(),
       bookingId: id,

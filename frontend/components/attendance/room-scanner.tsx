@@ -6,11 +6,11 @@ import { VerdictBanner } from '@/components/scanner/verdict-banner';
 import { Screen } from '@/components/shell/screen';
 import { Column } from '@/components/ui/layout';
 import { Heading, Text } from '@/components/ui/text';
-import { type Room, useRoomScans } from '@/hooks/use-attendance';
+import { type Room, useRoomMarks } from '@/hooks/use-attendance';
 import { DemandBar } from './demand-bar';
 
 export function RoomScanner({ room: { session, event } }: { room: Room }): ReactNode {
-  const { verdict, busy, scan, action } = useRoomScans(session.id);
+  const { verdict, busy, scan, action } = useRoomMarks(session.id);
   return (
     <Screen title="Scan credentials" column="form" tabBar={false}>
       <Column gap="none">
@@ -20,7 +20,7 @@ export function RoomScanner({ room: { session, event } }: { room: Room }): React
         </Text>
       </Column>
       <Column gap="sm">
-        <Scanner onCode={scan} fallback="Type the code under their QR code, or tick the roster." />
+        <Scanner onCode={scan} fallback="Type the code under their QR code, or find their name in the roster." />
         <VerdictBanner verdict={verdict} busy={busy} prompt="Point the camera at a credential" action={action} />
       </Column>
       <DemandBar session={session} />

@@ -4,6 +4,7 @@ import { hasWords, searchText, searchWords } from '@event-companion/contract/sha
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SearchField } from '@/components/form/search-field';
+import { VerdictBanner } from '@/components/scanner/verdict-banner';
 import { Screen } from '@/components/shell/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
@@ -11,9 +12,10 @@ import { Card } from '@/components/ui/card';
 import { Segmented } from '@/components/ui/choices';
 import { Column, Row } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
+import type { EmptyProps } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { useIsOrganizer } from '@/hooks/use-account';
-import { type Room, useRoster } from '@/hooks/use-attendance';
+import { type Room, useRoomMarks, useRoster, useWithoutSeat } from '@/hooks/use-attendance';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useOpenFile } from '@/hooks/use-files';
 import { routeUrl } from '@/services/api';
@@ -23,6 +25,14 @@ import { goTo } from '@/utils/navigate';
 import { DemandBar } from './demand-bar';
 import { RoomCodeDisplay } from './room-code-display';
 import { RosterRow, WaitingRow } from './roster-row';
+import { WithoutSeat } from './without-seat';
+
+const NO_MATCH: EmptyProps = { icon: 'search-outline', title: 'Nobody matches', message: 'Try part of the name.' };
+const NO_SEATS_TAKEN: EmptyProps = {
+  icon: 'people-outline',
+  title: 'Nobody has a seat yet',
+  message: 'Scan a credential or search for a name to give that person a seat and mark them.',
+};
 
 function RoomTools({ room }: { room: Room }): ReactNode {
   const { id, eventId, title, cancelled } = room.session;
@@ -71,6 +81,8 @@ export function Roster({ room }: { room: Room }): ReactNode {
   const q = useDebounced(search.trim());
   const roster = useRoster(session.id, q);
   const view = waitingList.length > 0 ? chosen : 'seats';
+  const withoutSeat = useWithoutSeat(event.id, view === 'seats' && !session.cancelled ? q : '', roster);
+  const { verdict, busy, pick, action } = useRoomMarks(session.id);
   const words = searchWords(q);
   const waiting = waitingList
     .map((person, index) => ({ id: `waiting-${index}`, person, position: index + 1 }))
@@ -80,6 +92,7 @@ export function Roster({ room }: { room: Room }): ReactNode {
     <Screen
       title="Roster"
       scroll={false}
+      footer={(verdict || busy) && <VerdictBanner verdict={verdict} busy={busy} prompt="" action={action} />}
       actions={
         isOrganizer && (
           <IconButton
@@ -122,7 +135,7 @@ export function Roster({ room }: { room: Room }): ReactNode {
             {(view === 'waiting' || Boolean(roster.data?.length)) && (
               <Text variant="secondary">
                 {view === 'seats'
-                  ? 'Tap a name to mark attendance, and again to take it back.'
+                  ? 'Tap a name to mark attendance, and again to take it back. Search to find someone without a seat.'
                   : 'People move up by themselves when a seat comes free or seats are added.'}
               </Text>
             )}
@@ -135,11 +148,8 @@ export function Roster({ room }: { room: Room }): ReactNode {
             <RosterRow sessionId={session.id} entry={item} />
           )
         }
-        empty={{
-          icon: q ? 'search-outline' : 'people-outline',
-          title: q ? 'Nobody with a seat matches' : 'Nobody has a seat yet',
-          message: 'Scanning a credential gives its holder a seat, if one is free, and marks them.',
-        }}
+        empty={withoutSeat.length > 0 ? null : q ? NO_MATCH : NO_SEATS_TAKEN}
+        footer={withoutSeat.length > 0 && <WithoutSeat people={withoutSeat} busy={busy} onMark={pick} />}
       />
     </Screen>
   );

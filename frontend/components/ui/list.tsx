@@ -13,7 +13,8 @@ interface Props<Item> extends Partial<Omit<FlatListProps<Item>, 'data' | 'render
   query: Loadable<unknown>;
   items: readonly Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement | null;
-  empty: EmptyProps;
+  /** Null where the header or the footer says it all. */
+  empty: EmptyProps | null;
   header?: ReactNode;
   footer?: ReactNode;
   ref?: Ref<FlatList<Item>>;
@@ -56,7 +57,7 @@ export function List<Item>({
           </Column>
         ) : null
       }
-      ListEmptyComponent={data === undefined ? <NotLoaded query={query} /> : <Empty {...empty} />}
+      ListEmptyComponent={data === undefined ? <NotLoaded query={query} /> : empty && <Empty {...empty} />}
       ListFooterComponent={
         footer || loadMore ? (
           <Column>

@@ -49,6 +49,7 @@ export const demandHandlers = [
     const rows = await db
       .select({
         id: bookings.id,
+        userId: users.id,
         status: bookings.status,
         name: users.name,
         company: users.company,

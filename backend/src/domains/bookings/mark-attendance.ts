@@ -7,7 +7,8 @@ import { conflict, notValid } from '../../core/refusal';
 import { zoneOf } from '../../core/zones';
 import { users } from '../accounts/tables';
 import { events } from '../events/tables';
-import { findByCode, findRegistration, notRegistered } from '../registrations/public';
+import { findByCode, findRegistration, isActive, notRegistered } from '../registrations/public';
+import { type RegistrationRow, registrations } from '../registrations/tables';
 import { sessions } from '../sessions/tables';
 import { readBooking } from './cancel-seat';
 import { holdsSeat } from './clashes';
@@ -83,6 +84,16 @@ async function lockBooking(context: Context, id: string): Promise<BookingRow> {
   return booking;
 }
 
+async function findRegistrant(request: Request<'POST /sessions/:id/attendance'>): Promise<RegistrationRow | undefined> {
+  const { db, event, body, user } = request;
+  if (!body.registrationId) return findByCode(request, event.id, body.code ?? '', user.id);
+  const [registration] = await db
+    .select()
+    .from(registrations)
+    .where(and(eq(registrations.id, body.registrationId), eq(registrations.eventId, event.id), isActive));
+  return registration;
+}
+
 export const attendanceHandlers = [
   handle('POST /attendance', attendByRoomCode),
 
@@ -98,7 +109,7 @@ export const attendanceHandlers = [
 
   handle('POST /sessions/:id/attendance', async (request) => {
     const { event, body, params } = request;
-    const registration = await findByCode(request, event.id, body.code, request.user.id);
+    const registration = await findRegistrant(request);
     const userId = registration?.userId;
     if (!userId) throw notValid();
     const seat = { event, sessionId: params.id, userId, replace: body.replace, byStaff: true };

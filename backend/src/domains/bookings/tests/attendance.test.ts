@@ -102,6 +102,34 @@ test('staff mark and unmark at any time, and move someone who sat in another roo
   expect((await mark(foreign.registration.qrToken)).code).toBe('NOT_VALID');
 });
 
+test('a registrant without a seat is marked by their registration, under the rules of a scan', async () => {
+  const scene = await Scene.open(server);
+  const [talk, other] = [
+    await scene.add('Talk', '10:00', '11:00', { seats: 1 }),
+    await scene.add('Other', '10:00', '11:00'),
+  ];
+  const [ana, ben, gone] = [
+    await server.attendee(scene, 'Ana Díaz'),
+    await server.attendee(scene),
+    await server.attendee(scene),
+  ];
+  const foreign = await server.attendee(await server.createEvent());
+  await reserve(ana, other);
+  await gone.ok('DELETE /registrations/:id', { params: { id: gone.registration.id } });
+  const mark = (body: { registrationId?: string; code?: string; replace?: string[] }) =>
+    server.organizer.call('POST /sessions/:id/attendance', { params: { id: talk.id }, body });
+  const named = ({ registration }: typeof ana) => ({ registrationId: registration.id });
+
+  for (const stranger of [gone, foreign]) expect((await mark(named(stranger))).body.code).toBe('NOT_VALID');
+  for (const body of [{}, { ...named(ana), code: ben.registration.qrToken }])
+    expect((await mark(body)).status).toBe(422);
+  expect((await mark(named(ana))).body.code).toBe('CLASH');
+  const moved = await mark({ ...named(ana), replace: [(await bookingOf(ana, other)).id] });
+  expect(moved.body).toMatchObject({ name: 'Ana Díaz', alreadyAttended: false });
+  expect(await agendaOf(ana)).toEqual(['Talk: attended']);
+  expect((await mark(named(ben))).body.code).toBe('NO_SEATS');
+});
+
 test('demand counts seats, waiting and attendance; the roster is by name and the waiting list by arrival', async () => {
   const scene = await Scene.open(server);
   const talk = await scene.add('Talk', '10:00', '11:00', { seats: 2 });
