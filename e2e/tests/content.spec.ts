@@ -162,11 +162,13 @@ test('acceptance 10: only A, with two sessions, gets a certificate, and a re-run
   await expect(shown(a, 'No certificates yet')).toBeVisible();
   await expect(organizer.getByRole('group', { name: 'To issue: 1' })).toBeVisible();
   await expect(organizer.getByRole('group', { name: 'Too few sessions: 1' })).toBeVisible();
-  for (const outcome of ['1 certificate issued', 'Everyone who qualifies already has one']) {
-    await button(organizer, 'Issue certificates').click();
-    await button(organizer, 'Issue now').click();
-    await expect(shown(organizer, outcome)).toBeVisible();
-  }
+  await button(organizer, 'Issue certificates').click();
+  await button(organizer, 'Issue now').click();
+  await expect(shown(organizer, '1 certificate issued')).toBeVisible();
+  await button(organizer, 'Issue certificates').click();
+  await expect(shown(organizer, 'Everyone who qualifies already has one')).toBeVisible();
+  await expect(shown(organizer, '1 person checked in but attended fewer than 2 sessions.')).toBeVisible();
+  await expect(button(organizer, 'Issue now')).toBeHidden();
   await expect(button(organizer, /^EVT-/)).toHaveCount(1);
   expect((await ben.ok('GET /me/certificates')).items).toEqual([]);
   expect((await ana.ok('GET /me/certificates')).items).toHaveLength(1);

@@ -1,6 +1,7 @@
-import type { Certificate, CertificateCandidate, Reply } from '@event-companion/contract';
-import { routeUrl } from '@/services/api';
+import type { Certificate, CertificateCandidate, CertificateSummary } from '@event-companion/contract';
+import { api, routeUrl } from '@/services/api';
 import { openFile } from '@/services/files';
+import { updateReply } from '@/services/query-client';
 import {
   type Action,
   type ApiAction,
@@ -32,8 +33,16 @@ export function useCandidates(eventId: string, search: string): Loadable<Certifi
   return useApiList('GET /events/:id/certificates', target, { staleTime: 0, keepPrevious: true });
 }
 
-export function useCertificateSummary(eventId: string): Loadable<Reply<'GET /events/:id/certificates/summary'>> {
+export function useCertificateSummary(eventId: string): Loadable<CertificateSummary> {
   return useApiQuery('GET /events/:id/certificates/summary', { params: { id: eventId } }, { staleTime: 0 });
+}
+
+/** The summary as it is now, since people may have arrived while the screen was open. */
+export function useRecount(eventId: string): Action<void, CertificateSummary> {
+  const target = { params: { id: eventId } };
+  return useAction(() => api('GET /events/:id/certificates/summary', target), {
+    onSuccess: (counts) => updateReply('GET /events/:id/certificates/summary', target, () => counts),
+  });
 }
 
 export function useIssueCertificates(eventId: string): ApiAction<'POST /events/:id/certificates/issue'> {

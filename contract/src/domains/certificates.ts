@@ -23,6 +23,9 @@ const candidate = z.object({
 });
 export type CertificateCandidate = z.output<typeof candidate>;
 
+const summary = z.object({ issued: z.int(), due: z.int(), tooFewSessions: z.int() });
+export type CertificateSummary = z.output<typeof summary>;
+
 export const certificateEndpoints = {
   'GET /me/certificates': {
     summary: "The caller's certificates, latest first",
@@ -44,7 +47,7 @@ export const certificateEndpoints = {
   'GET /events/:id/certificates/summary': {
     summary: 'How many certificates are issued, are due, and are out of reach for too few sessions',
     access: 'organizer',
-    output: z.object({ issued: z.int(), due: z.int(), tooFewSessions: z.int() }),
+    output: summary,
   },
   'POST /events/:id/certificates/issue': {
     summary: 'Issues a certificate to everyone who qualifies and tells them. Those who have one count as skipped',

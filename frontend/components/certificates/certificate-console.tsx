@@ -1,11 +1,13 @@
+import type { CertificateSummary } from '@event-companion/contract';
 import { type ReactNode, useState } from 'react';
 import { SearchField } from '@/components/form/search-field';
 import { Screen } from '@/components/shell/screen';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { StatTiles } from '@/components/ui/stats';
 import { Text } from '@/components/ui/text';
-import { useCandidates, useCertificateSummary, useIssueCertificates } from '@/hooks/use-certificates';
+import { useCandidates, useCertificateSummary, useIssueCertificates, useRecount } from '@/hooks/use-certificates';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useEvent } from '@/hooks/use-events';
 import { confirm } from '@/stores/confirm';
@@ -18,9 +20,22 @@ function rule(minSessions: number): string {
   return `Everyone who checked in${attendance} qualifies. The minimum is set in the event's details.`;
 }
 
-function outcome({ issued, skipped }: { issued: number; skipped: number }): string {
-  if (issued > 0) return `${counted(issued, 'certificate')} issued`;
-  return skipped > 0 ? 'Everyone who qualifies already has one' : 'Nobody qualifies yet';
+function whyNoneIsDue(
+  { issued, tooFewSessions }: CertificateSummary,
+  minSessions: number,
+): { title: string; message?: string } {
+  if (issued + tooFewSessions === 0)
+    return {
+      title: 'Nobody qualifies yet',
+      message: 'A certificate needs a check-in at the entrance, and nobody has one.',
+    };
+  return {
+    title: issued > 0 ? 'Everyone who qualifies already has one' : 'Nobody qualifies yet',
+    message:
+      tooFewSessions > 0
+        ? `${counted(tooFewSessions, 'person', 'people')} checked in but attended fewer than ${counted(minSessions, 'session')}. Mark missed attendance in the rosters, or lower the minimum.`
+        : undefined,
+  };
 }
 
 export function CertificateConsole({ eventId }: { eventId: string }): ReactNode {
@@ -29,22 +44,34 @@ export function CertificateConsole({ eventId }: { eventId: string }): ReactNode 
   const candidates = useCandidates(eventId, useDebounced(search.trim()));
   const { data: summary, refetch: refetchSummary } = useCertificateSummary(eventId);
   const issue = useIssueCertificates(eventId);
+  const recount = useRecount(eventId);
+  const [noneDue, setNoneDue] = useState(false);
 
   async function askToIssue(): Promise<void> {
+    const counts = await recount.run();
+    setNoneDue(counts?.due === 0);
+    if (!counts?.due) return;
     const question = {
-      title: 'Issue certificates?',
+      title: `Issue ${counted(counts.due, 'certificate')}?`,
       message: 'Everyone who qualifies gets one and is notified. Those who already have one are skipped.',
       yes: 'Issue now',
     };
     const result = (await confirm(question)) && (await issue.run({ params: { id: eventId } }));
-    if (result) toast(outcome(result));
+    if (result) toast(`${counted(result.issued, 'certificate')} issued`);
   }
 
   return (
     <Screen
       title="Certificates"
       scroll={false}
-      footer={<Button large label="Issue certificates" busy={issue.busy} onPress={askToIssue} />}
+      footer={
+        <>
+          {noneDue && event && summary?.due === 0 && (
+            <Banner {...whyNoneIsDue(summary, event.certificateMinSessions)} />
+          )}
+          <Button large label="Issue certificates" busy={recount.busy || issue.busy} onPress={askToIssue} />
+        </>
+      }
     >
       <List
         query={{ ...candidates, refetch: () => Promise.all([candidates.refetch(), refetchSummary()]) }}
