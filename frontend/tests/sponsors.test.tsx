@@ -52,6 +52,14 @@ test('a representative calls a lead in a tap', async () => {
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550123'));
 });
 
+test.each(['/console/events', '/events'])('a long list of sponsors under %s is not drawn all at once', async (root) => {
+  const [{ id }, olivia] = [await createEvent(), await organizer()];
+  for (let number = 10; number < 24; number++)
+    await olivia.call('POST /events/:id/sponsors', { id }, { name: `Firm ${number}`, tier: 'platinum' });
+  await openApp(`${root}/${id}/sponsors`, olivia);
+  expect((await screen.findAllByLabelText(/^Firm \d+/)).length).toBeLessThan(14);
+});
+
 describe('a placement 80 high, on a page whose lowest 100 of 800 are under the tab bar', () => {
   const measured = (top: () => number, height: number) =>
     ({ measureInWindow: (tell: (...box: number[]) => void) => tell(0, top(), 390, height) }) as unknown as View;

@@ -49,6 +49,9 @@ export function LeadWorkspace({ page: { id, name } }: { page: SponsorPage }): Re
         items={leads.data}
         keyExtractor={(lead) => lead.id}
         renderItem={(lead) => <LeadRow lead={lead} />}
+        // The header takes most of the first screen.
+        initialNumToRender={5}
+        windowSize={3}
         header={
           <>
             {totals && <TotalTiles totals={totals} measures={['seen', 'visits', 'linkTaps', 'leads']} />}

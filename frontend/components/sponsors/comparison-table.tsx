@@ -3,29 +3,31 @@ import { links } from '@event-companion/contract/shared/links';
 import { type Measure, MEASURE_NAMES, MEASURES, TIER_NAMES } from '@event-companion/contract/shared/sponsorship';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { List } from '@/components/ui/list';
+import type { EmptyProps } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { Loadable } from '@/hooks/use-api';
 import { useWide } from '@/hooks/use-wide';
 import { colors, layout, radius, space } from '@/styles/tokens';
 import { formatCount } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 
-function SponsorRow({
-  sponsor: { id, name, tier, totals },
-  wide,
-}: {
+interface RowProps {
   sponsor: SponsorComparison;
   wide: boolean;
-}): ReactNode {
+  last: boolean;
+}
+
+function SponsorRow({ sponsor: { id, name, tier, totals }, wide, last }: RowProps): ReactNode {
   const spoken = MEASURES.map((measure) => `${MEASURE_NAMES[measure]} ${totals[measure]}`).join(', ');
   return (
     <Touchable
       label={`${name}, ${TIER_NAMES[tier]}. ${spoken}`}
       onPress={() => goTo(`${links.sponsor(id)}/results`)}
-      style={[styles.row, wide && styles.wideRow]}
+      style={[styles.strip, styles.row, wide && styles.wideRow, last && styles.last]}
     >
       <Row style={wide && styles.name}>
         <Column gap="none" grow>
@@ -47,41 +49,69 @@ function SponsorRow({
   );
 }
 
+interface Props {
+  query: Loadable<SponsorComparison[]>;
+  empty: EmptyProps;
+  footer: ReactNode;
+}
+
 /** Every sponsor's totals, by tier until a column's heading is tapped. On a phone the figures go under the name. */
-export function ComparisonTable({ sponsors }: { sponsors: SponsorComparison[] }): ReactNode {
+export function ComparisonTable({ query, empty, footer }: Props): ReactNode {
   const wide = useWide();
   const [sortedBy, setSortedBy] = useState<Measure>();
+  const sponsors = query.data ?? [];
   const rows = sortedBy ? [...sponsors].sort((a, b) => b.totals[sortedBy] - a.totals[sortedBy]) : sponsors;
-  return (
-    <Card style={styles.table}>
-      <Row gap="none" style={styles.head}>
-        {wide && <View style={styles.name} />}
-        {MEASURES.map((measure) => (
-          <Touchable
-            key={measure}
-            role="checkbox"
-            aria-checked={measure === sortedBy}
-            label={`Sort by ${MEASURE_NAMES[measure]}`}
-            onPress={() => setSortedBy(measure === sortedBy ? undefined : measure)}
-            style={[styles.cell, styles.heading, measure === sortedBy && styles.sorted]}
-          >
-            <Text variant="caption" centered>
-              {MEASURE_NAMES[measure]}
-            </Text>
-            {measure === sortedBy && <Icon name="arrow-down" size={12} />}
-          </Touchable>
-        ))}
-      </Row>
-      {rows.map((sponsor) => (
-        <SponsorRow key={sponsor.id} sponsor={sponsor} wide={wide} />
+  const head = (
+    <Row gap="none" style={[styles.strip, styles.head]}>
+      {wide && <View style={styles.name} />}
+      {MEASURES.map((measure) => (
+        <Touchable
+          key={measure}
+          role="checkbox"
+          aria-checked={measure === sortedBy}
+          label={`Sort by ${MEASURE_NAMES[measure]}`}
+          onPress={() => setSortedBy(measure === sortedBy ? undefined : measure)}
+          style={[styles.cell, styles.heading, measure === sortedBy && styles.sorted]}
+        >
+          <Text variant="caption" centered>
+            {MEASURE_NAMES[measure]}
+          </Text>
+          {measure === sortedBy && <Icon name="arrow-down" size={12} />}
+        </Touchable>
       ))}
-    </Card>
+    </Row>
+  );
+  return (
+    <List
+      query={query}
+      items={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={(sponsor, index) => <SponsorRow sponsor={sponsor} wide={wide} last={index === rows.length - 1} />}
+      header={rows.length > 0 && head}
+      empty={empty}
+      footer={footer}
+      contentContainerStyle={styles.table}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  table: { gap: 0, paddingVertical: space.xs },
-  head: { alignItems: 'stretch', paddingBottom: space.xs },
+  table: { gap: 0 },
+  // The head and the rows are slices of one card.
+  strip: {
+    paddingHorizontal: 14,
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  head: {
+    alignItems: 'stretch',
+    paddingVertical: space.xs,
+    borderTopLeftRadius: radius.row,
+    borderTopRightRadius: radius.row,
+  },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.row, borderBottomRightRadius: radius.row },
   heading: {
     minHeight: layout.touch,
     alignItems: 'center',
@@ -90,7 +120,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   sorted: { backgroundColor: colors.mint },
-  row: { paddingVertical: space.md, gap: space.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
+  row: { paddingVertical: space.md, gap: space.xs },
   wideRow: { flexDirection: 'row', gap: 0 },
   name: { width: 280, paddingRight: space.md },
   cell: { flex: 1 },

@@ -2,16 +2,17 @@ import type { Event } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { SEEN_RULE, TIER_NAMES, TIERS } from '@event-companion/contract/shared/sponsorship';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AddButton } from '@/components/console/add-button';
 import { CheckField } from '@/components/form/check-field';
 import { Screen } from '@/components/shell/screen';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
-import { Empty, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useSponsorComparison } from '@/hooks/use-sponsor-results';
 import { usePackages, usePlacementSwitch } from '@/hooks/use-sponsors';
+import { space } from '@/styles/tokens';
 import { goTo } from '@/utils/navigate';
 import { ComparisonTable } from './comparison-table';
 import { placesText } from './package-card';
@@ -22,27 +23,11 @@ export function SponsorConsole({ event }: { event: Event }): ReactNode {
   const { setting, turn } = usePlacementSwitch(event.id);
   const here = `${links.eventConsole(event.id)}/sponsors`;
   const add = (): void => goTo(`${here}/new`);
-  return (
-    <Screen title="Sponsors" actions={<AddButton label="New sponsor" onPress={add} />}>
-      <Column gap="sm">
-        <Loaded query={comparison}>
-          {(sponsors) =>
-            sponsors.length === 0 ? (
-              <Empty
-                icon="ribbon-outline"
-                title="No sponsors yet"
-                message="Add one, or describe your packages and wait for enquiries."
-                action={{ label: 'Add the first sponsor', onPress: add }}
-              />
-            ) : (
-              <>
-                <ComparisonTable sponsors={sponsors} />
-                <Text variant="secondary">{SEEN_RULE} Open a sponsor for its report, page and representatives.</Text>
-              </>
-            )
-          }
-        </Loaded>
-      </Column>
+  const settings = (
+    <Column gap="lg" style={styles.settings}>
+      {Boolean(comparison.data?.length) && (
+        <Text variant="secondary">{SEEN_RULE} Open a sponsor for its report, page and representatives.</Text>
+      )}
       {packages && (
         <MenuGroup title="Packages">
           {TIERS.map((tier) => {
@@ -71,6 +56,22 @@ export function SponsorConsole({ event }: { event: Event }): ReactNode {
           />
         </Card>
       )}
+    </Column>
+  );
+  return (
+    <Screen title="Sponsors" scroll={false} actions={<AddButton label="New sponsor" onPress={add} />}>
+      <ComparisonTable
+        query={comparison}
+        empty={{
+          icon: 'ribbon-outline',
+          title: 'No sponsors yet',
+          message: 'Add one, or describe your packages and wait for enquiries.',
+          action: { label: 'Add the first sponsor', onPress: add },
+        }}
+        footer={settings}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ settings: { paddingTop: space.sm } });

@@ -72,20 +72,43 @@ function Tile({ sponsor, box, width }: TileProps): ReactNode {
   );
 }
 
-function TierGroup({ tier, sponsors }: { tier: Tier; sponsors: Sponsor[] }): ReactNode {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const firstGuess = windowWidth - 2 * space.lg;
-  const [measured, setMeasured] = useState<number>();
-  const column = measured ?? Math.min(firstGuess, PHONE_COLUMN);
+/** One line of a tier's tiles. The wall is a list of these, so that only those near the view are drawn. */
+interface Line {
+  tier: Tier;
+  opensTier: boolean;
+  sponsors: Sponsor[];
+  box: Size;
+  width: number;
+}
+
+function linesOf(all: Sponsor[], column: number, fontScale: number): Line[] {
   const zoom = Math.min(MOST_ZOOM, column / PHONE_COLUMN);
-  const box = { width: LOGO_BOXES[tier].width * zoom, height: LOGO_BOXES[tier].height * zoom };
-  const across = Math.min(ACROSS[tier], Math.max(1, Math.floor(column / (NAME_WIDTH * fontScale))));
-  const width = Math.floor((column + space.sm) / across - space.sm);
+  return TIERS.flatMap((tier) => {
+    const sponsors = all.filter((sponsor) => sponsor.tier === tier);
+    const box = { width: LOGO_BOXES[tier].width * zoom, height: LOGO_BOXES[tier].height * zoom };
+    const across = Math.min(ACROSS[tier], Math.max(1, Math.floor(column / (NAME_WIDTH * fontScale))));
+    const width = Math.floor((column + space.sm) / across - space.sm);
+    return Array.from({ length: Math.ceil(sponsors.length / across) }, (_, line) => ({
+      tier,
+      opensTier: line === 0,
+      sponsors: sponsors.slice(line * across, (line + 1) * across),
+      box,
+      width,
+    }));
+  });
+}
+
+function TileLine({ line, onWidth }: { line: Line; onWidth: (width: number) => void }): ReactNode {
+  const { tier, opensTier, sponsors, box, width } = line;
   const Item = tier === 'platinum' ? Feature : Tile;
   return (
-    <Column gap="sm" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}>
-      <Heading variant="label">{tier === 'partner' ? 'Partners' : TIER_NAMES[tier]}</Heading>
-      <Row wrap style={styles.tiles}>
+    <Column gap="sm" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onWidth(layout.width)}>
+      {opensTier && (
+        <Heading variant="label" style={styles.tier}>
+          {tier === 'partner' ? 'Partners' : TIER_NAMES[tier]}
+        </Heading>
+      )}
+      <Row style={styles.tiles}>
         {sponsors.map((sponsor) => (
           <Item key={sponsor.id} sponsor={sponsor} box={box} width={width} />
         ))}
@@ -119,17 +142,17 @@ export function SponsorWall({ eventId }: { eventId: string }): ReactNode {
   const packages = usePackages(eventId).data;
   const cancelled = useEvent(eventId).data?.status === 'cancelled';
   useTopic(`event:${eventId}`);
-  const groups = TIERS.map((tier) => ({
-    tier,
-    sponsors: sponsors.data?.filter((sponsor) => sponsor.tier === tier) ?? [],
-  }));
+  const { width, fontScale } = useWindowDimensions();
+  const [measured, setMeasured] = useState<number>();
+  const column = measured ?? Math.min(width - 2 * space.lg, PHONE_COLUMN);
   return (
     <Screen title="Sponsors" scroll={false}>
       <List
         query={sponsors}
-        items={groups.filter((group) => group.sponsors.length > 0)}
-        keyExtractor={(group) => group.tier}
-        renderItem={(group) => <TierGroup {...group} />}
+        items={linesOf(sponsors.data ?? [], column, fontScale)}
+        keyExtractor={(line) => line.sponsors[0]!.id}
+        renderItem={(line) => <TileLine line={line} onWidth={setMeasured} />}
+        contentContainerStyle={styles.lines}
         empty={{
           icon: 'ribbon-outline',
           title: 'No sponsors yet',
@@ -142,10 +165,12 @@ export function SponsorWall({ eventId }: { eventId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: space.sm },
+  tier: { marginTop: space.xs },
   tiles: { alignItems: 'flex-start' },
   feature: { width: '100%' },
   tile: { gap: space.xs },
   plate: { paddingHorizontal: 0, paddingVertical: 14 },
-  invitation: { padding: 14, marginTop: space.xs, borderRadius: radius.panel, backgroundColor: colors.teal },
+  invitation: { padding: 14, marginTop: space.sm, borderRadius: radius.panel, backgroundColor: colors.teal },
   pitch: { flexGrow: 1 },
 });
