@@ -23,6 +23,8 @@ test('an organizer works a form and the console by keyboard', async ({ server, o
   await page.getByLabel('Starts').fill('');
   await page.getByLabel('Starts').fill('2027-03-18T11:00');
   await expect(page.getByLabel('Ends'), 'retyping the start keeps the length').toHaveValue('2027-03-18T11:20');
+  await page.addStyleTag({ content: '[type=datetime-local] { font-size: 32px !important; max-width: 358px }' });
+  expect((await page.getByLabel('Ends').boundingBox())!.height, 'large text wraps').toBeGreaterThan(80);
 
   const asked = page.waitForEvent('dialog');
   await page.evaluate(() => void setTimeout(() => location.reload()));

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { test } from '../support/camera';
-import { button, expect, LAPTOP, readyForOffline, shown } from '../support/fixtures';
+import { button, expect, LAPTOP, PHONE, readyForOffline, shown } from '../support/fixtures';
 
 const doorOf = (event: { id: string }) => `/console/events/${event.id}/check-in`;
 const verdict = (page: Page) => page.getByTestId('verdict');
@@ -110,6 +110,13 @@ test('with no camera, one box and walk-ins do it all, and the console follows', 
   await expect(desk.getByRole('group', { name: 'Lars Late' })).toContainText(/over capacity.*by Olivia Ortega/);
   await desk.getByRole('radio', { name: 'Not arrived' }).click();
   await expect(shown(desk, 'Margaret Absent')).toBeVisible();
+
+  await desk.setViewportSize(PHONE);
+  await desk.addStyleTag({ content: '[role=group] [dir] { font-size: 24px }' });
+  const tile = desk.getByRole('group', { name: /^Registered/ });
+  const [frame, label] = [await tile.boundingBox(), await tile.getByText('Registered').boundingBox()];
+  expect(label!.width, 'a tile grows with large text').toBeLessThan(frame!.width);
+  expect(label!.height).toBeLessThan(20);
 });
 
 test('when the network fails the saved list answers, survives a restart and is checked in with one tap', async ({

@@ -91,11 +91,12 @@ function Grid({ agenda: { event, counts }, own, sponsors, layout, size, fontScal
     setSteeredId(undefined);
   }
 
+  const isUnderClock = (top: number): boolean => underWay && nowTop > top - 12 && nowTop < top + 32 * fontScale;
   const hours = (
     <>
       {marks.map(({ label, top }) => (
         <Text key={top} variant="secondary" style={[styles.hour, { top }]}>
-          {label}
+          {isUnderClock(top) ? '' : label}
         </Text>
       ))}
       {underWay && (

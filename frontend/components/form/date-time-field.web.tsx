@@ -16,9 +16,15 @@ const box: CSSProperties = {
   fontSize: 16,
 };
 
+/** With large text the time goes under the date. It would otherwise be cut off. */
+const WRAPS = '::-webkit-datetime-edit, ::-webkit-datetime-edit-fields-wrapper { white-space: pre-wrap; }';
+
 export function DateTimeField({ label, hint, error, value, onChange }: DateTimeFieldProps): ReactNode {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
+      <style href="date-time-field" precedence="default">
+        {WRAPS}
+      </style>
       <input
         type="datetime-local"
         aria-label={label}

@@ -58,6 +58,9 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
+    // A browser's larger text comes with no font scale, so there the longest word sets the least width.
+    minWidth: 'auto',
+    maxWidth: '100%',
     alignItems: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,
