@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { pdfText } from '../../backend/testing/pdf-text';
 import type { Person } from '../../backend/testing/person';
 import { test } from '../support/camera';
-import { button, expect, LAPTOP, readyForOffline, shown } from '../support/fixtures';
+import { button, expect, LAPTOP, readyForOffline, shown, signInAs } from '../support/fixtures';
 
 const qrCode = (page: Page) => page.getByRole('img', { name: 'Credential QR code' });
 
@@ -120,7 +120,10 @@ test('acceptance 7: loaded afresh offline, the credential shows the next event a
   const ana = await server.attendee(later);
   const next = await ana.register(await server.createEvent());
   await server.createEvent({ title: 'Risk Evening', description: 'Drinks follow.' });
-  const page = await open(ana, '/', { serviceWorkers: 'allow' });
+  const page = await open(undefined, '/', { serviceWorkers: 'allow' });
+  // The first try at saving the app loses a file on the way.
+  await page.context().route('**/zxing_reader.wasm*', (route) => route.abort(), { times: 1 });
+  await signInAs(page, ana.email);
   await expect(page.getByRole('link', { name: /Risk Evening/ })).toBeVisible();
   await page.getByRole('tab', { name: 'Credential' }).click();
   await expect(shown(page, 'Saved on this device. Works offline.')).toBeVisible({ timeout: 60_000 });
