@@ -105,6 +105,11 @@ test('with no camera, one box and walk-ins do it all, and the console follows', 
   await button(desk, 'Admit over capacity').click();
   await expect(verdict(desk)).toContainText('Checked inLars Late');
 
+  await server.organizer.ok('DELETE /events/:id/staff/:userId', { params: { id: event.id, userId: volunteer.id } });
+  await expect(shown(door, 'You are not allowed to do that.')).toBeVisible();
+  await door.goto(`/console/events/${event.id}`);
+  await expect(shown(door, 'For organizers only')).toBeVisible();
+
   await desk.goto(`/console/events/${event.id}/arrivals`);
   await expect(desk.getByRole('img', { name: 'Arrivals per 5 minutes. 10:00: 4' })).toBeVisible();
   await expect(desk.getByRole('group', { name: 'Lars Late' })).toContainText(/over capacity.*by Olivia Ortega/);

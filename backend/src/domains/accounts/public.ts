@@ -17,6 +17,8 @@ export interface NamedPerson {
   phone?: string | null;
 }
 
+const standInName = (email: string): string => email.replace(/@.*/, '');
+
 /** People as a table named `given`, through one parameter. */
 function givenPeople(people: (NamedPerson & { name: string })[]): SQL {
   const rows = people.map((person) => ({ ...person, ...searchColumns(person) }));
@@ -26,15 +28,17 @@ function givenPeople(people: (NamedPerson & { name: string })[]): SQL {
 
 /**
  * The people behind these addresses, by address. An unknown one gets a row that its owner claims by signing in, and
- * every link made to that row is theirs from then on. A known person's profile is left as it is.
+ * every link made to that row is theirs from then on. A known person's profile is left as it is, except that
+ * someone who was named by their address alone takes a name once one is given.
  */
-export async function ensurePeople({ db, now }: Context, people: NamedPerson[]): Promise<Map<string, UserRow>> {
+export async function ensurePeople(context: Context, people: NamedPerson[]): Promise<Map<string, UserRow>> {
+  const { db, now } = context;
   // A fixed order keeps two imports of the same people from deadlocking.
   const inOrder = people.toSorted((a, b) => (a.email < b.email ? -1 : 1));
   const found = new Map<string, UserRow>();
   // Small batches, so that a long list does not hold up other requests.
   for (const batch of inBatches(inOrder, 200)) {
-    const named = batch.map((person) => ({ ...person, name: person.name || person.email.replace(/@.*/, '') }));
+    const named = batch.map((person) => ({ ...person, name: person.name || standInName(person.email) }));
     await db.execute(sql`
       insert into ${users} (email, name, company, title, phone, public_search, staff_search, held_email, created_at)
       select *, email, ${now.toISOString()} from ${givenPeople(named)}
@@ -43,6 +47,14 @@ export async function ensurePeople({ db, now }: Context, people: NamedPerson[]):
     for (const user of await db.select().from(users).where(isAnyOf(users.heldEmail, emails)))
       found.set(user.heldEmail ?? user.email, user);
   }
+
+  const renamed = inOrder.flatMap(({ email, name }) => {
+    const user = found.get(email);
+    const isNameless = user?.authSubject === null && user.name === standInName(email);
+    return isNameless && name && name !== user.name ? { ...user, name } : [];
+  });
+  await correctPeople(context, renamed);
+  for (const user of renamed) found.set(user.email, user);
   return found;
 }
 

@@ -26,11 +26,16 @@ export const ATTENDEE_FIELDS = {
     ),
   },
   firstName: { label: 'First name', aliases: words('given name, first, forename, prénom, vorname, voornaam') },
+  middleName: { label: 'Middle name', aliases: words('segundo nombre, tussenvoegsel') },
   lastName: {
     label: 'Last name',
     aliases: words(
-      'surname, family name, last, apellidos, apellido, primer apellido, apelido, sobrenome, cognome, nom de famille, nachname, achternaam',
+      'surname, family name, last, apellidos, apellido, primer apellido, apellido paterno, apellido 1, apelido, sobrenome, cognome, nom de famille, nachname, achternaam',
     ),
+  },
+  secondLastName: {
+    label: 'Second last name',
+    aliases: words('second surname, segundo apellido, apellido materno, apellido 2'),
   },
   company: {
     label: 'Company',
@@ -79,12 +84,13 @@ export interface ListedPerson {
 const quoted = (cell: string): string => `"${oneLine(cell).slice(0, 60)}"`;
 
 /** Beside a last name, `Name` often means the first name; beside a first name, as French `Nom` does, the last. */
-function fullName({ name, firstName, lastName }: Cells): string {
+function fullName({ name, firstName, middleName, ...cells }: Cells): string {
+  const lastName = `${cells.lastName} ${cells.secondLastName}`.trim();
   const parts = name.split(/[\s,]+/);
   const holds = (part: string): boolean => ` ${parts.join(' ')} `.includes(` ${oneLine(part)} `);
-  if (!name) return `${firstName} ${lastName}`;
-  if (lastName && !firstName && !holds(lastName)) return `${name} ${lastName}`;
-  return firstName && !lastName && !holds(firstName) ? `${firstName} ${name}` : name;
+  if (!name) return `${firstName} ${middleName} ${lastName}`;
+  if (lastName && !firstName && !holds(cells.lastName || lastName)) return `${name} ${middleName} ${lastName}`;
+  return firstName && !lastName && !holds(firstName) ? `${firstName} ${middleName} ${name}` : name;
 }
 
 /** A row with a problem may still give a person: a wrong phone number is no reason to turn anyone away. */

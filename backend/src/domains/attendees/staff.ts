@@ -7,6 +7,7 @@ import { Repeated } from '../../core/replies';
 import { userRoom } from '../../core/sockets';
 import { ensurePerson } from '../accounts/public';
 import { users } from '../accounts/tables';
+import type { EventRow } from '../events/tables';
 import { notify } from '../notifications/public';
 import { announceAttendees } from '../registrations/public';
 import { hasSignedIn, personColumns } from './list';
@@ -15,6 +16,22 @@ import { eventStaff } from './tables';
 function announceLink(context: Context, eventId: string, userId: string): void {
   context.markStale([userId], '/me', '/me/registrations');
   announceAttendees(context, eventId);
+}
+
+function tellStaff(context: Context, event: EventRow, userIds: string[]): Promise<void> {
+  return notify(context, userIds, {
+    title: `You are staff at ${event.title}`,
+    body: 'You can check people in and mark attendance from the Console tab.',
+    target: links.eventConsole(event.id),
+  });
+}
+
+/** People appointed to a draft hear of it, and get their Console tab, when it is published. */
+export async function tellStaffOfPublication(context: Context, event: EventRow): Promise<void> {
+  const staff = await context.db.select().from(eventStaff).where(eq(eventStaff.eventId, event.id));
+  const userIds = staff.map(({ userId }) => userId);
+  await tellStaff(context, event, userIds);
+  context.markStale(userIds, '/me');
 }
 
 export async function listStaff({
@@ -45,13 +62,7 @@ export async function appointStaff(
   if (added.length === 0) return new Repeated(member);
 
   announceLink(request, event.id, person.id);
-  if (event.status === 'published') {
-    await notify(request, [person.id], {
-      title: `You are staff at ${event.title}`,
-      body: 'You can check people in and mark attendance from the Console tab.',
-      target: links.eventConsole(event.id),
-    });
-  }
+  if (event.status === 'published') await tellStaff(request, event, [person.id]);
   return member;
 }
 
@@ -61,6 +72,8 @@ export async function removeStaff(
   const { db, event, params, services } = request;
   await db.delete(eventStaff).where(and(eq(eventStaff.eventId, event.id), eq(eventStaff.userId, params.userId)));
   announceLink(request, event.id, params.userId);
+  // A door that they have open closes, and drops its saved list.
+  request.markStale([params.userId], `/events/${event.id}/door`, `/events/${event.id}/door-list`);
   request.afterCommit(() => services.sockets.io.in(userRoom(params.userId)).socketsLeave(`door:${event.id}`));
   return {};
 }

@@ -7,6 +7,7 @@ import type { Request, Result } from '../../core/domain';
 import { DAY_MS } from '../../core/durations';
 import { conflict, invalid } from '../../core/refusal';
 import { checkedZone, toInstant, zoneOf } from '../../core/zones';
+import { tellStaffOfPublication } from '../attendees/public';
 import { reconsiderPassedOver } from '../bookings/public';
 import { removeUnusedMedia } from '../media/public';
 import { notify, registrantIds } from '../notifications/public';
@@ -87,6 +88,7 @@ export async function changeEvent(request: Request<'PATCH /events/:id'>): Promis
   const registrants = concernsRegistrants ? await registrantIds(request, params.id) : [];
   if (news) await notify(request, registrants, { ...news, target: links.event(params.id) });
   if (before.status === 'draft') await tellImported(request, after, registrants);
+  if (before.status === 'draft' && after.status === 'published') await tellStaffOfPublication(request, after);
   if (after.status === 'cancelled' && before.status !== 'cancelled') await tellWaitingOfCancellation(request, after);
   if (after.status !== before.status) await reconsiderPassedOver(request);
   const admitted = await admitWaiting(request, after);

@@ -41,6 +41,30 @@ test.each(Object.entries(SAME_LIST))('the same people are read from %s', async (
   ]);
 });
 
+test.each([
+  ['Nombre;Primer apellido;Segundo apellido;Correo\nJosé;Díaz;Pérez;j@@', 'José Díaz Pérez'],
+  ['Nombre completo;Apellido paterno;Apellido materno;Correo\nJosé Díaz;Díaz;Pérez;j@@', 'José Díaz'],
+  ['Voornaam,Tussenvoegsel,Achternaam,E-mail\nJan,van,Dijk,j@@', 'Jan van Dijk'],
+  ['First name,Middle name,Last name,E-mail\nJo,,Li,j@@', 'Jo Li'],
+])('a name kept in three columns is read whole: %j', async (file, name) => {
+  const { send, names } = await openEvent();
+  await send(file);
+  expect(await names()).toEqual([name]);
+});
+
+test('someone known by their address alone takes a name at the door or on signing in', async () => {
+  const { params, own, send, names } = await openEvent();
+  await send('E-mail,Name\nana.diaz@@,\nbo@@,\ncy.lee@@,Cyrus Lee');
+  const walkIn = await server.organizer.ok('POST /events/:id/walk-ins', {
+    params,
+    body: { email: own('bo@@'), name: 'Bo Berg' },
+  });
+  expect(walkIn.name).toBe('Bo Berg');
+  for (const address of ['ana.diaz@@', 'cy.lee@@'])
+    await server.stranger.ok('POST /auth/google', { body: { idToken: own(address) } });
+  expect(await names()).toEqual(['Ana Diaz', 'Bo Berg', 'Cyrus Lee']);
+});
+
 test('a workbook with a title and a phone kept as a number is read, and a wrong phone turns nobody away', async () => {
   const { own, send, names } = await openEvent();
   const rows = [['Members'], [], ['E-mail', 'Name', 'Mobile'], [own('li@@'), '李雷', 612345678]];
@@ -146,17 +170,20 @@ test.runIf(hasPostgres)('imports at the same moment never pass the capacity', as
   expect(await list()).toHaveLength(30);
 });
 
-test('people imported into a draft hear nothing of it until it is published', async () => {
+test('people imported into a draft, and its staff, hear nothing of it until it is published', async () => {
   const draft = await Scene.open(server, { status: 'draft', title: 'Summit' });
   const { params } = draft;
   const ana = await server.signIn();
+  const sam = await server.signIn();
+  await server.organizer.ok('POST /events/:id/staff', { params, body: { email: sam.email } });
   const talk = await draft.add('Talk', '10:00', '11:00');
   const file = { name: 'people.csv', content: `E-mail\n${ana.email}` };
   await server.organizer.ok('POST /events/:id/registrations/import', { params, file });
   await draft.change(talk, { room: 'Cellar' });
   await server.organizer.ok('PATCH /events/:id', { params, body: { venue: 'A secret place' } });
-  expect(await inbox(ana)).toEqual([]);
+  expect([await inbox(ana), await inbox(sam)]).toEqual([[], []]);
 
   await server.organizer.ok('PATCH /events/:id', { params, body: { status: 'published', venue: 'Town hall' } });
   expect(await inbox(ana)).toMatchObject([{ title: 'You are registered for Summit' }]);
+  expect(await inbox(sam)).toMatchObject([{ title: 'You are staff at Summit' }]);
 });

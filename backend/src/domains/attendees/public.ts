@@ -1,0 +1,1 @@
+export { tellStaffOfPublication } from './staff';
