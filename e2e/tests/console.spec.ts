@@ -73,4 +73,14 @@ test('the desk keeps the cursor in its box, for a hand scanner', async ({ server
   await desk.keyboard.press('Enter');
   await expect(desk.getByTestId('verdict')).toContainText('Lars Late');
   await expect(box).toBeFocused();
+
+  // A search is left in the box, and a click takes the cursor away.
+  const { registration } = await server.attendee(event, 'Ben Okoro');
+  const addresses: string[] = [];
+  desk.on('request', (request) => addresses.push(request.url()));
+  await box.fill('nobody');
+  await desk.getByRole('heading', { name: 'Check-in' }).click();
+  await desk.keyboard.type(`${registration.qrToken}\n`);
+  await expect(desk.getByTestId('verdict')).toContainText('Checked inBen Okoro');
+  expect(addresses.join()).not.toContain(registration.qrToken.slice(0, 20));
 });

@@ -9,7 +9,7 @@ import { toast } from '@/stores/toast';
 import { attendanceTally } from '@/utils/attendance-tally';
 import { idsIn } from '@/utils/code-content';
 import { replaceWith } from '@/utils/navigate';
-import { type Verdict, wrongKind } from '@/utils/verdict';
+import { NOT_VALID, type Verdict, wrongKind } from '@/utils/verdict';
 import { useMyRegistrations } from './use-registrations';
 import { useVerdict, type Verdicts } from './use-verdict';
 
@@ -17,8 +17,6 @@ interface CodeVerdict extends Verdict {
   /** Where to go from here. */
   next?: { label: string; path: string };
 }
-
-const NOT_VALID: CodeVerdict = { kind: 'refused', title: 'Not valid for this event.' };
 
 /** The event that the person is at: of those they are checked in to, the one closest to now. */
 function currentEventId(registrations: Registration[], now: number): string | undefined {

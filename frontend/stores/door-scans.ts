@@ -14,7 +14,7 @@ import {
   notValidVerdict,
   repeatVerdict,
 } from '@/utils/door-verdicts';
-import { wrongKind } from '@/utils/verdict';
+import { NOT_VALID, wrongKind } from '@/utils/verdict';
 import { changeSeen, doorOf, forgetSighting, noteCheckIn, restoreDoor, syncDoorList } from './door';
 
 /** How long a person waits for the server before the saved list answers. */
@@ -51,11 +51,12 @@ function refusalVerdict(event: EventSummary, error: unknown): DoorVerdict {
   return repeatVerdict(person, person.checkedInAt, event, Date.now());
 }
 
-/** The saved list cannot know of anyone who registered since, so it never calls a code not valid. */
+/** The saved list cannot know of anyone who registered since, so at an open event it calls no code not valid. */
 async function answerOffline(event: EventSummary, sighting: Sighting, earlier?: Sighting): Promise<DoorVerdict> {
   const { list } = doorOf(event.id);
   const [guest, ...others] = findGuests(list, sighting);
   const now = sighting.seenAt;
+  if (event.status === 'draft' || event.status === 'cancelled') return notValidVerdict(NOT_VALID.title, 'not_open');
   if (others.length > 0) return { kind: 'repeat', title: OFFLINE_MESSAGE, note: 'Scan the QR code or search by name.' };
   if (guest?.checkedInAt) {
     const verdict = repeatVerdict(guest, guest.checkedInAt, event, now);

@@ -7,7 +7,9 @@ import { AccessibilityInfo, Linking } from 'react-native';
 import { reachability } from '@/services/reachability';
 import { savedKeys, writeSaved } from '@/services/saved-data';
 import { doorOf, syncDoorList } from '@/stores/door';
+import { admit } from '@/stores/door-scans';
 import { arrivalDays } from '@/utils/arrival-bars';
+import { codeIn, searchIn } from '@/utils/door-box';
 import { AWAY_MS, HeldCodes } from '@/utils/held-codes';
 import { createEvent, openApp, organizer, person } from './support/app';
 
@@ -86,6 +88,25 @@ test('a door list that outgrows the device is announced, still answers offline, 
   expect(await savedKeys()).toEqual(expect.arrayContaining(['kept', `door-seen:${eventId}`]));
   expect(await savedKeys()).not.toContain(`door-list:${eventId}`);
   act(() => reachability.set(true));
+});
+
+test('offline, the door of a cancelled event lets nobody in', async () => {
+  const { registrations } = await openDoor({ granted: true, canAskAgain: true }, 'Ana Díaz');
+  const [{ event, qrToken }] = registrations;
+  act(() => reachability.set(false));
+  const verdict = await admit({ ...event, status: 'cancelled' }, { code: qrToken });
+  act(() => reachability.set(true));
+  expect(verdict).toMatchObject({ kind: 'refused', title: 'Not valid for this event.' });
+  expect(doorOf(event.id).seen).toEqual([]);
+});
+
+test("the door's box tells a hand scanner's code from a search, whatever was left before it", () => {
+  const code = `ECC${'A2'.repeat(40)}`;
+  for (const before of ['', 'ana ', 'REBECCA', 'x'.repeat(300)])
+    for (const typed of [code, code.toLowerCase()])
+      expect([searchIn(before + typed.slice(0, 17)), codeIn(before + typed)]).toEqual(['', typed]);
+  for (const name of ['REBECCA DIAZ', 'eccles', 'rebecca@example.org'])
+    expect([searchIn(name), codeIn(name)]).toEqual([name, undefined]);
 });
 
 test('a code counts again only after it has been out of view, also with another beside it', () => {

@@ -16,6 +16,8 @@ export interface Verdict {
   note?: string;
 }
 
+export const NOT_VALID: Verdict = { kind: 'refused', title: 'Not valid for this event.' };
+
 const PURPOSES: Record<CodeKind, Pick<Verdict, 'title' | 'detail'>> = {
   credential: { title: 'This code is for a person', detail: "It is someone's credential." },
   room: { title: 'This code is for a room', detail: 'Attendees scan it to record that they are in a session.' },
@@ -28,7 +30,6 @@ const PURPOSES: Record<CodeKind, Pick<Verdict, 'title' | 'detail'>> = {
  */
 export function wrongKind(text: string, ...takes: CodeKind[]): Verdict | undefined {
   const { kind } = readCode(text);
-  if (kind === 'unknown')
-    return { kind: 'refused', title: 'Not valid for this event.', detail: 'This code did not come from this app.' };
+  if (kind === 'unknown') return { ...NOT_VALID, detail: 'This code did not come from this app.' };
   return kind === 'short' || takes.includes(kind) ? undefined : { kind: 'refused', ...PURPOSES[kind] };
 }

@@ -5,12 +5,14 @@ export type CodeKind = keyof typeof CODE_PREFIX;
 /** No 0/O, 1/I/L or U/V, which people confuse when they read a code aloud or type it. */
 export const SHORT_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTWXYZ';
 export const SHORT_CODE_LENGTH = 8;
+/** With its prefix. */
+export const SIGNED_CODE_LENGTH = 83;
 
 /** A room's code works from this long before its session to this long after. */
 export const ROOM_CODE_MARGIN_MS = 15 * 60_000;
 
 const SHORT_CODE = new RegExp(`^[${SHORT_CODE_ALPHABET}]{${SHORT_CODE_LENGTH}}$`);
-const SIGNED_CODE = /(?:^|[?&]CODE=)(EC[A-Z][A-Z2-7]{80})$/;
+const SIGNED_CODE = new RegExp(`(?:^|[?&]CODE=)(EC[A-Z][A-Z2-7]{${SIGNED_CODE_LENGTH - 3}})$`);
 
 export type ReadCode = { kind: CodeKind | 'short'; code: string } | { kind: 'unknown' };
 

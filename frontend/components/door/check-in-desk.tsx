@@ -13,6 +13,7 @@ import { Column } from '@/components/ui/layout';
 import { NotLoaded } from '@/components/ui/states';
 import { useIsOrganizer } from '@/hooks/use-account';
 import { type Match, useDoor, useDoorSearch, useDoorStatus, useUndo } from '@/hooks/use-door';
+import { useStrayTyping } from '@/hooks/use-stray-typing';
 import { useVerdict } from '@/hooks/use-verdict';
 import { useWide } from '@/hooks/use-wide';
 import { hasRealKeyboard } from '@/services/browser';
@@ -22,6 +23,7 @@ import { confirm } from '@/stores/confirm';
 import { admit, type Shown } from '@/stores/door-scans';
 import { toast } from '@/stores/toast';
 import { space } from '@/styles/tokens';
+import { codeIn, searchIn } from '@/utils/door-box';
 import type { DoorVerdict } from '@/utils/door-verdicts';
 import { DoorActivity, DoorCount, ListState, PrintDoorList, UnsavedListWarning } from './door-activity';
 import { SearchResults } from './search-results';
@@ -33,8 +35,6 @@ const CLOSED: Partial<Record<Event['status'], string>> = {
   draft: 'This event is a draft',
   cancelled: 'This event is cancelled',
 };
-/** What a hand scanner is in the middle of typing. It must not be sent as a search, which would put a code in an address. */
-const SIGNED_CODE_SO_FAR = /^(EC[CRB][A-Z2-7]*|ec[crb][a-z2-7]{14,}|https?:.*)$/;
 
 /** The door: a camera that stays open, the verdict, and one box for everything that the camera cannot do. */
 export function CheckInDesk({ event }: { event: Event }): ReactNode {
@@ -47,18 +47,19 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
   const [text, setText] = useState('');
   const [sheet, setSheet] = useState<'walk-in' | 'seen'>();
   const [draft, setDraft] = useState(NO_DRAFT);
-  const query = SIGNED_CODE_SO_FAR.test(text.trim()) ? '' : text.trim();
+  const query = searchIn(text);
   const search = useDoorSearch(event.id, query);
   const undo = useUndo(event.id, () => {
     show(undefined);
     toast('Undone');
   });
 
-  // A hand scanner types wherever the cursor is, so it returns to the box after each person.
+  // A hand scanner types wherever the cursor is, so it returns to the box after each person or stray click.
   const box = useRef<TextInput>(null);
   useEffect(() => {
     if (wide && !sheet && hasRealKeyboard()) box.current?.focus();
   }, [wide, sheet, verdict]);
+  useStrayTyping(() => box.current?.focus());
 
   async function answer(shown: Shown): Promise<void> {
     await decide(() => admit(event, shown));
@@ -74,11 +75,11 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
 
   /** Enter uses a code, and never checks anyone in by name. "Margaret" has the shape of a short code too. */
   function submit(typed: string): void {
-    const { kind } = readCode(typed);
-    const isName = kind === 'short' && search.matches.some(({ name }) => hasWords(fold(name), searchWords(typed)));
-    if (isName || (kind === 'unknown' && !SIGNED_CODE_SO_FAR.test(typed.trim()))) return;
+    const code = codeIn(typed);
+    const named = search.matches.some(({ name }) => hasWords(fold(name), searchWords(typed)));
+    if (!code || (named && readCode(code).kind === 'short')) return;
     setText('');
-    void answer({ code: typed });
+    void answer({ code });
   }
 
   async function undoMatch({ id, name }: Match): Promise<void> {
@@ -120,7 +121,7 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
           <VerdictBanner
             verdict={verdict}
             busy={busy}
-            prompt="Point the camera at a credential"
+            prompt="Scan a credential, or search"
             action={toUndo && { label: 'Undo', busy: undo.busy, onPress: () => undo.run(toUndo) }}
             style={!wide && styles.square}
           />
@@ -132,6 +133,7 @@ export function CheckInDesk({ event }: { event: Event }): ReactNode {
             value={text}
             onChange={setText}
             ref={box}
+            maxLength={undefined}
             blurOnSubmit={false}
             onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           />
