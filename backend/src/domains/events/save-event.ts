@@ -37,7 +37,9 @@ function scheduleFrom(input: { startsAt: string | Date; endsAt: string | Date; t
 /** What registrants need to hear about a change, if anything. */
 function newsOf(before: EventRow, after: EventRow): { title: string; body: string } | undefined {
   if (before.status === 'draft') return undefined;
-  const when = timeSpan(after, zoneOf(after));
+  // In another zone, the same clock times are other instants.
+  const newZone = before.timezone === after.timezone ? '' : ` (${after.timezone.replaceAll('_', ' ')})`;
+  const when = timeSpan(after, zoneOf(after)) + newZone;
   if (after.status === 'cancelled') {
     return before.status === 'cancelled'
       ? undefined

@@ -81,6 +81,9 @@ test('a new time, a new venue or a cancellation reaches registrants and nobody e
   expect((await ana.ok('GET /notifications')).items[0]?.body).toBe(
     'New time: Thu 18 March 10:30 – Fri 19 March 2027 17:00.',
   );
+  server.setTime('2027-02-02T08:30:00Z');
+  await change({ timezone: 'America/New_York', startsAt: '2027-03-18T10:30', endsAt: '2027-03-19T17:00' });
+  expect((await ana.ok('GET /notifications')).items[0]?.body).toMatch(/10:30 .* 17:00 \(America\/New York\)\.$/);
   server.setTime('2027-02-02T09:00:00Z');
   await change({ status: 'cancelled' });
   expect((await ana.ok('GET /notifications')).items[0]?.title).toBe('National Congress 2027 is cancelled');
