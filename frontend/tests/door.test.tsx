@@ -90,10 +90,12 @@ test('a door list that outgrows the device is announced, still answers offline, 
   act(() => reachability.set(true));
 });
 
-test('offline, the door of a cancelled event lets nobody in', async () => {
+test('offline, the door says that walk-ins must wait, and lets nobody into a cancelled event', async () => {
   const { registrations } = await openDoor({ granted: true, canAskAgain: true }, 'Ana Díaz');
   const [{ event, qrToken }] = registrations;
   act(() => reachability.set(false));
+  fireEvent.press(screen.getByRole('button', { name: 'Add a walk-in' }));
+  await screen.findByText('Walk-ins need the network');
   const verdict = await admit({ ...event, status: 'cancelled' }, { code: qrToken });
   act(() => reachability.set(true));
   expect(verdict).toMatchObject({ kind: 'refused', title: 'Not valid for this event.' });

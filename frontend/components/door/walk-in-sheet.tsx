@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useIsOrganizer } from '@/hooks/use-account';
 import { useWalkIn } from '@/hooks/use-door';
 import { useForm } from '@/hooks/use-form';
+import { useOnline } from '@/hooks/use-live';
 import { newId } from '@/services/new-id';
 import { acceptCheckIn } from '@/stores/door-scans';
 import type { DoorVerdict } from '@/utils/door-verdicts';
@@ -29,6 +30,7 @@ interface Props {
 
 export function WalkInSheet({ event, draft, onClose, onAdmitted }: Props): ReactNode {
   const isOrganizer = useIsOrganizer();
+  const online = useOnline();
   const walkIn = useWalkIn(event.id);
   const form = useForm(draft, walkIn.error);
   const [attempt, setAttempt] = useState<{ email: string; scanId: string }>();
@@ -45,7 +47,15 @@ export function WalkInSheet({ event, draft, onClose, onAdmitted }: Props): React
 
   return (
     <Sheet title="Add a walk-in" onClose={() => onClose(form.values)}>
-      <Text variant="secondary">They get their credential by signing in with this address.</Text>
+      {online ? (
+        <Text variant="secondary">They get their credential by signing in with this address.</Text>
+      ) : (
+        <Banner
+          icon="cloud-offline-outline"
+          title="Walk-ins need the network"
+          message="Write down their name and e-mail address, and add them once you are back online."
+        />
+      )}
       <BrowserForm onSubmit={() => walkIn.busy || submit(false)} refusal={walkIn.error}>
         <TextField label="Name" kind="name" autoComplete="off" {...form.field('name')} />
         <TextField label="E-mail" kind="email" autoComplete="off" {...form.field('email')} />

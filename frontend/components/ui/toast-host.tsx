@@ -37,7 +37,8 @@ export function ToastHost(): ReactNode {
             color={colors.onTeal}
           />
           <View style={styles.text}>
-            <Text variant="control" color={colors.onTeal}>
+            {/* A push must not reach down over the credential's code. The inbox has all of it. */}
+            <Text variant="control" color={colors.onTeal} numberOfLines={current.detail ? 3 : undefined}>
               {current.message}
             </Text>
             {current.detail ? (
