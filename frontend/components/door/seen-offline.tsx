@@ -30,11 +30,12 @@ export function SeenRows({ event, door, limit, removable }: Props & { limit: num
   const order = (a: Sighting, b: Sighting): number =>
     Number(b.refused ?? 0) - Number(a.refused ?? 0) || b.seenAt - a.seenAt;
   const rows = [...door.seen].sort(order).slice(0, limit);
+  const unnamed = door.list ? 'Not on the list' : 'Name not known offline';
   return (
     <Column gap="none">
       {rows.map(({ scanId, seenAt, registrationId, digest, refused }) => {
         const [guest] = findGuests(door.list, registrationId ? { registrationId } : { digest });
-        const title = guest?.name ?? 'Not on the list';
+        const title = guest?.name ?? unnamed;
         return (
           <DoorRow
             key={scanId}
