@@ -1,6 +1,6 @@
 import type { Sponsor } from '@event-companion/contract';
 import { clockTime } from '@event-companion/contract/shared/local-time';
-import { type ReactNode, use, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SponsorSlot } from '@/components/sponsors/sponsor-slot';
 import { Column } from '@/components/ui/layout';
@@ -25,6 +25,7 @@ const SIDE_WIDTH = 62;
 const SCROLL_BAR = 16;
 /** Cells are drawn this far beyond the view, and chosen again each time it has moved by as much. */
 const STEP = 120;
+const MARGIN_AFTER_MS = 150;
 
 const inSteps = (offset: number): number => Math.floor(Math.max(0, offset) / STEP) * STEP;
 
@@ -65,8 +66,13 @@ function Grid({ agenda: { event, counts }, own, sponsors, layout, size, fontScal
   const [focusedId, setFocusedId] = useState<string>();
   const [steeredId, setSteeredId] = useState<string>();
 
-  // What is in view is shown first, and its margin follows.
-  const near = useDeferredValue(true, false)
+  // What is in view is shown first. A deferred value would draw the margin before that frame is out.
+  const [withMargin, setWithMargin] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWithMargin(true), MARGIN_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const near = withMargin
     ? { left: x - STEP, top: y - STEP, width: size.width + 2 * STEP, height: size.height + 2 * STEP }
     : { left: 0, top: initialY, ...size };
   const focused = layout.cells.find(({ slot }) => slot.session.id === focusedId);
