@@ -15,6 +15,8 @@ test('a representative scans a visitor with the camera, and uploads an SVG logo 
   await expect(page.getByTestId('verdict')).toContainText('Asked to share');
   await ana.ok('POST /sponsors/:id/leads', { params, body: {} });
   await expect(page.getByTestId('verdict')).toContainText('New leadAna Díaz');
+  await ana.ok('DELETE /sponsors/:id/leads/mine', { params });
+  await expect(shown(page, 'Ana Díaz')).toHaveCount(0);
 
   async function choose(label: string, name: string, mimeType: string, content: string) {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);

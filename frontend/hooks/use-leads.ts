@@ -27,6 +27,12 @@ export function useLead(sponsorId: string, leadId: string): Loadable<Lead> {
   return useApiQuery('GET /sponsors/:id/leads/:leadId', { params: { id: sponsorId, leadId } });
 }
 
+/** Whether a lead that is on show has since been taken back. */
+export function useLeadWithdrawn(sponsorId: string, leadId: string | undefined): boolean {
+  const params = { id: sponsorId, leadId: leadId ?? '' };
+  return useApiQuery('GET /sponsors/:id/leads/:leadId', { params }, { enabled: Boolean(leadId) }).error?.status === 404;
+}
+
 export function useQualifyLead(sponsorId: string): ApiAction<'PATCH /sponsors/:id/leads/:leadId'> {
   return useApiAction('PATCH /sponsors/:id/leads/:leadId', {
     errors: 'inline',

@@ -7,7 +7,7 @@ import { VerdictBanner } from '@/components/scanner/verdict-banner';
 import { Screen } from '@/components/shell/screen';
 import { Column } from '@/components/ui/layout';
 import { Heading, Text } from '@/components/ui/text';
-import { useAskToShare, useLeads, useRequestedLead } from '@/hooks/use-leads';
+import { useAskToShare, useLeads, useLeadWithdrawn, useRequestedLead } from '@/hooks/use-leads';
 import { dotted } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import { type Verdict, wrongKind } from '@/utils/verdict';
@@ -33,7 +33,8 @@ export function LeadScanner({ page: { id } }: { page: SponsorPage }): ReactNode 
   );
   const agreed = useRequestedLead(id, last?.scan?.requestId);
   const lead = last?.scan?.lead;
-  if (agreed && last?.scan)
+  if (useLeadWithdrawn(id, lead?.id)) setLast({ verdict: { kind: 'repeat', title: 'Contact withdrawn' } });
+  else if (agreed && last?.scan)
     setLast({
       verdict: { kind: 'accepted', title: 'New lead', detail: whoIs(agreed) },
       scan: { ...last.scan, requestId: null, lead: agreed },
