@@ -35,7 +35,7 @@ test("My agenda keeps the event's clock abroad: a gap is filled, changes show, i
   await expect(shown(page, /^Moved$/)).toHaveCount(1);
   await button(page, 'Cancel Fits').click();
   await button(page, 'Show Fri 19').click();
-  await button(page, 'Cancel Friday').click();
+  await button(page, 'Remove Friday').click();
   await expect(shown(page, 'Your plan has changed')).toBeHidden();
 
   await button(page, 'Reminders and calendar').click();

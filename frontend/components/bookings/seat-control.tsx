@@ -15,6 +15,10 @@ interface Props {
   event: EventSummary;
 }
 
+const CANCEL = { short: 'Cancel', long: 'Cancel reservation' };
+const REMOVE = { short: 'Remove', long: 'Remove from my agenda' };
+const LEAVE = { short: 'Leave list', long: 'Leave the waiting list' };
+
 /** The one button that changes where the person stands with a session, and the sheets that it can lead to. */
 export function SeatButton({
   session,
@@ -36,15 +40,21 @@ export function SeatButton({
     else cancel();
   }
 
-  const label = offer && { reserve: verb, cancel: 'Cancel', leave: 'Leave list' }[offer];
+  const label =
+    offer &&
+    {
+      reserve: { short: verb, long: verb },
+      cancel: session.cancelled ? REMOVE : CANCEL,
+      leave: LEAVE,
+    }[offer];
   return (
     <>
       {label && (
         <Button
           large={large}
           look={offer === 'reserve' && !full ? 'main' : 'secondary'}
-          label={large && offer === 'cancel' ? 'Cancel reservation' : label}
-          spokenLabel={large ? undefined : `${label} ${session.title}`}
+          label={large ? label.long : label.short}
+          spokenLabel={large ? undefined : `${label.short} ${session.title}`}
           busy={Boolean(seat.pending)}
           onPress={press}
         />
