@@ -49,11 +49,18 @@ export function PictureField({ label, hint, error, value, onChange, shape, darkG
             <Icon name={shape === 'round' ? 'person-outline' : 'image-outline'} size={30} />
           )}
         </View>
-        {upload.error?.isPassing && <Button label="Retry upload" onPress={() => send(chosen)} />}
-        <Button look="secondary" label={`${value ? 'Change' : 'Choose'} ${name}`} busy={upload.busy} onPress={choose} />
-        {value ? (
-          <Button look="quiet" label="Remove" spokenLabel={`Remove ${name}`} onPress={() => onChange(null)} />
-        ) : null}
+        <Row wrap gap="xs" style={styles.buttons}>
+          {upload.error?.isPassing && <Button label="Retry upload" onPress={() => send(chosen)} />}
+          <Button
+            look="secondary"
+            label={`${value ? 'Change' : 'Choose'} ${name}`}
+            busy={upload.busy}
+            onPress={choose}
+          />
+          {value ? (
+            <Button look="quiet" label="Remove" spokenLabel={`Remove ${name}`} onPress={() => onChange(null)} />
+          ) : null}
+        </Row>
       </Row>
     </FieldFrame>
   );
@@ -69,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.mint,
   },
+  buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   round: { width: 90, borderRadius: radius.round },
   wide: { width: 160, borderRadius: radius.tile },
   logo: { width: 160, borderRadius: radius.tile, backgroundColor: colors.card },

@@ -23,11 +23,15 @@ export function ContactFields({ contact }: { contact: LeadContact }): ReactNode 
   return (
     <Column gap="sm" style={styles.fields}>
       {FIELDS.map(([field, label]) => (
-        <Row key={field} wrap gap="none">
+        <Row key={field} wrap gap="none" style={styles.field}>
           <Text variant="label" style={styles.label}>
             {label}
           </Text>
-          <Text selectable variant={contact[field] ? 'strong' : 'secondary'} style={styles.value}>
+          <Text
+            selectable
+            variant={contact[field] ? 'strong' : 'secondary'}
+            style={field === 'email' ? styles.address : styles.words}
+          >
             {shown[field] || 'Not given'}
           </Text>
         </Row>
@@ -105,6 +109,9 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.teal,
     backgroundColor: colors.recessed,
   },
+  field: { alignItems: 'baseline' },
   label: { minWidth: 88, paddingRight: space.sm },
-  value: { maxWidth: '100%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // A long one takes a line of its own before it is broken.
+  address: { maxWidth: '100%' },
 });

@@ -1,7 +1,6 @@
 import type { Connection } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/shell/screen';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -32,7 +31,7 @@ function ChatRow({ connection, now }: { connection: Connection; now: number }): 
     <Card
       label={`Chat with ${person.name}${unread ? `, ${unread} unread` : ''}`}
       onPress={() => goTo(links.chat(id))}
-      {...(unread > 0 && { accent: colors.teal, style: styles.unread })}
+      accent={unread > 0 ? colors.teal : undefined}
     >
       <PersonLine person={person} detail={said?.replace(/\s+/g, ' ')}>
         <Text variant="caption" color={colors.muted}>
@@ -96,5 +95,3 @@ export function ConnectionList(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ unread: { backgroundColor: colors.mint } });

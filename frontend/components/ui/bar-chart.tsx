@@ -11,7 +11,7 @@ const HEIGHT = 72;
 /** Counts over time. Pass every period, the empty ones too, and at most about 60. */
 export function BarChart({ title, bars }: { title: string; bars: { label: string; value: number }[] }): ReactNode {
   const peak = Math.max(0, ...bars.map((bar) => bar.value));
-  const ticks = [...new Set([0, Math.floor((bars.length - 1) / 2), bars.length - 1])];
+  const ticks = [...new Set([0, Math.floor(bars.length / 2), bars.length - 1])];
   const spoken = bars
     .filter((bar) => bar.value > 0)
     .map((bar) => `${bar.label}: ${bar.value}`)
