@@ -69,7 +69,10 @@ test('an organizer publishes news, resources and photos, and an attendee sees th
   expect(await download(ana, /^Handout, TXT · 1 KB/)).toEqual({ name: 'Guía.txt', bytes: Buffer.from('Welcome') });
   await button(organizer, 'Edit Handout').click();
   await organizer.getByRole('radio', { name: 'Link' }).click();
+  await button(organizer, 'Save').click();
+  await expect(organizer.getByLabel('Web address')).toHaveAttribute('aria-invalid', 'true');
   await organizer.getByLabel('Web address').fill('www.example.org/handout');
+  await expect(organizer.getByLabel('Web address')).not.toHaveAttribute('aria-invalid', 'true');
   await button(organizer, 'Save').click();
   await expect(button(ana, 'Handout, example.org')).toBeVisible();
   await leave();

@@ -17,16 +17,22 @@ export interface NestedState<Value> extends FieldState<Value> {
 export interface Form<Values> {
   values: Values;
   dirty: boolean;
-  /** The values that differ from the first ones. Sending only these keeps what someone else changed meanwhile. */
+  /** The values that differ from the stored ones. Sending only these keeps what someone else changed meanwhile. */
   changes: Partial<Values>;
   /** Every field that the last refusal named has been changed since. */
   mended: boolean;
-  set: (changes: Partial<Values>) => void;
+  /** `answers` is a path whose message these changes clear too, where the server knows them by that name. */
+  set: (changes: Partial<Values>, answers?: string) => void;
   field: <Name extends keyof Values & string>(name: Name) => FieldState<Values[Name]>;
   nested: <Name extends keyof Values & string>(name: Name) => NestedState<Values[Name]>;
 }
 
 const differ = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
+function differing<Values extends object>(edits: Partial<Values>, stored: Values): Partial<Values> {
+  const entries = Object.entries(edits).filter(([name, value]) => differ(value, stored[name as keyof Values]));
+  return Object.fromEntries(entries) as Partial<Values>;
+}
 
 /** Follows a path such as `socials.0.url`. It stops at a text, which the server may have been sent as a list of lines. */
 function valueAt(values: object, path: string): unknown {
@@ -35,19 +41,24 @@ function valueAt(values: object, path: string): unknown {
     .reduce<unknown>((at, key) => (at && typeof at === 'object' ? (at as Record<string, unknown>)[key] : at), values);
 }
 
-/** A form's values. The rules live on the server alone, and its message for each field is shown beside that field until it is changed. */
-export function useForm<Values extends object>(initial: Values, refusal: ApiError | null): Form<Values> {
-  const [start] = useState(initial);
-  const [values, setValues] = useState(initial);
+/**
+ * A form's values. A field that has not been edited follows `stored`, which may be an old copy when the form opens.
+ * The rules live on the server alone, and its message for each field is shown beside that field until it is changed.
+ */
+export function useForm<Values extends object>(stored: Values, refusal: ApiError | null): Form<Values> {
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const values = { ...stored, ...edits };
   // By path, the refusal that was showing when it was last changed.
   const [touched, setTouched] = useState<Record<string, ApiError | null>>({});
   const messages = refusal?.fields ?? {};
   const refused = Object.keys(messages);
   const standing = refused.filter((path) => touched[path] !== refusal);
 
-  function set(changes: Partial<Values>): void {
-    setValues((current) => ({ ...current, ...changes }));
-    const edited = standing.filter((path) => differ(valueAt(values, path), valueAt({ ...values, ...changes }, path)));
+  function set(changes: Partial<Values>, answers?: string): void {
+    setEdits((current) => differing({ ...current, ...changes }, stored));
+    const edited = standing.filter(
+      (path) => path === answers || differ(valueAt(values, path), valueAt({ ...values, ...changes }, path)),
+    );
     if (edited.length > 0)
       setTouched((current) => ({ ...current, ...Object.fromEntries(edited.map((path) => [path, refusal])) }));
   }
@@ -64,11 +75,11 @@ export function useForm<Values extends object>(initial: Values, refusal: ApiErro
     error: errorWithin(name),
   });
 
-  const changed = (Object.keys(values) as (keyof Values)[]).filter((name) => differ(values[name], start[name]));
+  const changed = differing(edits, stored);
   return {
     values,
-    changes: Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>,
-    dirty: changed.length > 0,
+    changes: changed,
+    dirty: Object.keys(changed).length > 0,
     mended: refused.length > 0 && standing.length === 0,
     set,
     field,

@@ -5,6 +5,7 @@ import { AppState, type View } from 'react-native';
 import { useSighting } from '@/components/sponsors/use-sighting';
 import { PageViewport } from '@/components/ui/page-frame';
 import * as navigation from '@/services/navigation';
+import { queryClient, refresh } from '@/services/query-client';
 import * as touches from '@/stores/sponsor-touches';
 import { createEvent, openApp, organizer, person } from './support/app';
 
@@ -58,6 +59,38 @@ test.each(['/console/events', '/events'])('a long list of sponsors under %s is n
     await olivia.call('POST /events/:id/sponsors', { id }, { name: `Firm ${number}`, tier: 'platinum' });
   await openApp(`${root}/${id}/sponsors`, olivia);
   expect((await screen.findAllByLabelText(/^Firm \d+/)).length).toBeLessThan(14);
+});
+
+test("an organizer's open form neither hides nor undoes what a representative saves meanwhile", async () => {
+  const { id, rep } = await sponsorWithRep();
+  await openApp(`/sponsors/${id}/edit`, await organizer());
+  fireEvent.changeText(await screen.findByLabelText('Booth'), 'B2');
+  await rep.call('PATCH /sponsors/:id', { id }, { tagline: 'Seen by the form', booth: 'A1' });
+  await act(() => refresh(`/sponsors/${id}`));
+  await screen.findByDisplayValue('Seen by the form');
+
+  const unseen = { description: 'Not seen', links: [] };
+  const stopRefreshing = jest.spyOn(queryClient, 'invalidateQueries').mockResolvedValue();
+  await rep.call('PATCH /sponsors/:id', { id }, unseen);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Page saved');
+  stopRefreshing.mockRestore();
+  expect(await rep.call('GET /sponsors/:id', { id })).toMatchObject({
+    ...unseen,
+    tagline: 'Seen by the form',
+    booth: 'B2',
+  });
+});
+
+test("a lead's note loses its error on editing", async () => {
+  const [{ id, rep }, ana] = [await sponsorWithRep(), await person('Ana Díaz')];
+  const lead = await ana.call('POST /sponsors/:id/leads', { id });
+  await openApp(`/sponsors/${id}/leads/${lead.id}`, rep);
+  fireEvent.changeText(await screen.findByLabelText('Private note'), 'x'.repeat(20_000));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findAllByText(/at most/);
+  fireEvent.changeText(screen.getByLabelText('Private note'), 'Wants a demo');
+  expect(screen.queryByText(/at most/)).toBeNull();
 });
 
 describe('a placement 80 high, on a page whose lowest 100 of 800 are under the tab bar', () => {

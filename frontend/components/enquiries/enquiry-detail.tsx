@@ -17,6 +17,7 @@ import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Heading, Text } from '@/components/ui/text';
 import { useChangeEnquiry, useMakeSponsor } from '@/hooks/use-enquiries';
+import { useForm } from '@/hooks/use-form';
 import { usePackages } from '@/hooks/use-sponsors';
 import { goTo } from '@/utils/navigate';
 import { STATUSES } from './enquiry-status';
@@ -56,22 +57,23 @@ function MakeSponsorSheet({
 export function EnquiryDetail({ enquiry }: { enquiry: WorkedEnquiry }): ReactNode {
   const save = useChangeEnquiry(enquiry);
   const [making, setMaking] = useState(false);
-  // Only what was touched is sent, so that saving never undoes another organizer's change.
-  const [changes, setChanges] = useState<Partial<Pick<WorkedEnquiry, 'status' | 'notes'>>>({});
-  const { status, notes, sponsorId } = { ...enquiry, ...changes };
+  const form = useForm({ status: enquiry.status, notes: enquiry.notes }, save.error);
+  const { status, notes } = form.values;
+  const { sponsorId } = enquiry;
 
   function made(): void {
     setMaking(false);
-    setChanges(({ status: _closedByNow, ...rest }) => rest);
+    // Drops a chosen status, since the server has closed the enquiry.
+    form.set({ status: enquiry.status });
     if (notes !== enquiry.notes) void save.run({ params: { id: enquiry.id }, body: { notes } });
   }
 
   return (
     <FormScreen
       title="Enquiry"
-      form={{ dirty: status !== enquiry.status || notes !== enquiry.notes }}
+      form={form}
       action={save}
-      onSubmit={() => save.run({ params: { id: enquiry.id }, body: changes })}
+      onSubmit={() => save.run({ params: { id: enquiry.id }, body: form.changes })}
     >
       <Heading variant="title">{enquiry.company}</Heading>
       {enquiry.email ? (
@@ -100,21 +102,9 @@ export function EnquiryDetail({ enquiry }: { enquiry: WorkedEnquiry }): ReactNod
         <Button look="soft" icon="ribbon-outline" label="Make sponsor" onPress={() => setMaking(true)} />
       )}
       <FieldFrame label="Status" hint="The sender sees it.">
-        <Chips
-          label="Status"
-          options={STATUSES}
-          value={status}
-          onChange={(value) => setChanges({ ...changes, status: value })}
-        />
+        <Chips label="Status" options={STATUSES} value={status} onChange={(value) => form.set({ status: value })} />
       </FieldFrame>
-      <TextField
-        label="Notes"
-        kind="paragraph"
-        hint="Only organizers see them."
-        value={notes}
-        error={save.error?.fields.notes}
-        onChange={(text) => setChanges({ ...changes, notes: text })}
-      />
+      <TextField label="Notes" kind="paragraph" hint="Only organizers see them." {...form.field('notes')} />
       {making && <MakeSponsorSheet enquiry={enquiry} onMade={made} onClose={() => setMaking(false)} />}
     </FormScreen>
   );

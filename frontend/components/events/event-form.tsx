@@ -16,6 +16,7 @@ import { goBack, replaceWith } from '@/utils/navigate';
 /** Creates an event, or edits the one given. */
 export function EventForm({ event }: { event?: Event }): ReactNode {
   const save = useSaveEvent(event?.id);
+  const storedEnd = event ? wallClock(event.endsAt, event) : '';
   const form = useForm(
     {
       title: event?.title ?? '',
@@ -23,7 +24,7 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
       venue: event?.venue ?? '',
       coverUrl: event?.coverUrl ?? null,
       startsAt: event ? wallClock(event.startsAt, event) : '',
-      endsAt: event ? wallClock(event.endsAt, event) : '',
+      endsAt: storedEnd,
       timezone: event?.timezone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
       capacity: String(event?.capacity ?? ''),
       certificateMinSessions: String(event?.certificateMinSessions ?? 0),
@@ -32,7 +33,7 @@ export function EventForm({ event }: { event?: Event }): ReactNode {
   );
   const { values } = form;
   // A start pushes the end ahead of it, but only while it lies there: typing passes through other dates.
-  const [chosenEnd, setChosenEnd] = useState(values.endsAt);
+  const [chosenEnd = storedEnd, setChosenEnd] = useState<string>();
   const zones = [...new Set([values.timezone, ...(useTimezones().data ?? [])])];
 
   function submit(): Promise<Event | undefined> {

@@ -1,7 +1,7 @@
 import type { Lead, SponsorPage } from '@event-companion/contract';
 import { dayAndTime } from '@event-companion/contract/shared/local-time';
 import { LEAD_SOURCES } from '@event-companion/contract/shared/sponsorship';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { FieldFrame } from '@/components/form/field-frame';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
@@ -12,6 +12,7 @@ import { Fact } from '@/components/ui/fact';
 import { Column } from '@/components/ui/layout';
 import { useEvent } from '@/hooks/use-events';
 import { useOpenFile } from '@/hooks/use-files';
+import { useForm } from '@/hooks/use-form';
 import { useLead, useQualifyLead } from '@/hooks/use-leads';
 import { routeUrl } from '@/services/api';
 import { dotted } from '@/utils/format';
@@ -23,19 +24,12 @@ function LeadForm({ lead, eventId }: { lead: Lead; eventId: string }): ReactNode
   const event = useEvent(eventId).data;
   const save = useQualifyLead(lead.sponsorId);
   const file = useOpenFile();
-  // Only what was touched is sent, so that rating a lead never undoes a colleague's note.
-  const [changes, setChanges] = useState<Partial<Pick<Lead, 'rating' | 'note'>>>({});
-  const { rating, note } = { ...lead, ...changes };
+  const form = useForm({ rating: lead.rating, note: lead.note }, save.error);
   const params = { id: lead.sponsorId, leadId: lead.id };
   const vcard = { url: routeUrl('GET /sponsors/:id/leads/:leadId/vcard', { params }), name: `${lead.name}.vcf` };
 
   return (
-    <FormScreen
-      title={lead.name}
-      form={{ dirty: rating !== lead.rating || note !== lead.note }}
-      action={save}
-      onSubmit={() => save.run({ params, body: changes })}
-    >
+    <FormScreen title={lead.name} form={form} action={save} onSubmit={() => save.run({ params, body: form.changes })}>
       <Column gap="sm">
         <ContactFields contact={lead} />
         <Fact icon="time-outline">{dotted(LEAD_SOURCES[lead.source], event && dayAndTime(lead.createdAt, event))}</Fact>
@@ -52,17 +46,15 @@ function LeadForm({ lead, eventId }: { lead: Lead; eventId: string }): ReactNode
         <Chips
           label="Rating"
           options={RATINGS}
-          value={rating ?? 'unrated'}
-          onChange={(value) => setChanges({ ...changes, rating: value === 'unrated' ? null : value })}
+          value={form.values.rating ?? 'unrated'}
+          onChange={(value) => form.set({ rating: value === 'unrated' ? null : value })}
         />
       </FieldFrame>
       <TextField
         label="Private note"
         kind="paragraph"
         hint="Only your sponsor's representatives see it."
-        value={note}
-        error={save.error?.fields.note}
-        onChange={(text) => setChanges({ ...changes, note: text })}
+        {...form.field('note')}
       />
     </FormScreen>
   );

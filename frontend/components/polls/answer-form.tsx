@@ -27,12 +27,13 @@ export function AnswerForm({ poll, given, onDone, children }: Props): ReactNode 
   const submit = useSubmitResponse();
   // A new one for each try, so that each leads to the first gap.
   const [gaps, setGaps] = useState<Error>();
-  const form = useForm<Record<string, PollAnswer['value']>>(
+  // Kept, so that dismissing a refused response does not empty the form that it filled.
+  const [start] = useState<Record<string, PollAnswer['value']>>(() =>
     Object.fromEntries(
       poll.questions.map(({ id }) => [id, given.find(({ questionId }) => questionId === id)?.value ?? '']),
     ),
-    submit.error,
   );
+  const form = useForm(start, submit.error);
   const answers = poll.questions.flatMap(({ id }) => {
     const typed = form.values[id] ?? '';
     const value = typeof typed === 'string' ? typed.trim() : typed;

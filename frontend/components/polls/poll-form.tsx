@@ -1,6 +1,6 @@
 import type { Event, Poll } from '@event-companion/contract';
 import { dayAndTime, wallClock } from '@event-companion/contract/shared/local-time';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { CheckField } from '@/components/form/check-field';
 import { DateTimeField } from '@/components/form/date-time-field';
 import { FormScreen } from '@/components/form/form-screen';
@@ -11,7 +11,6 @@ import { Banner } from '@/components/ui/banner';
 import { Chips } from '@/components/ui/choices';
 import { useEvent } from '@/hooks/use-events';
 import { useForm } from '@/hooks/use-form';
-import { useNow } from '@/hooks/use-now';
 import { usePoll, useSavePoll } from '@/hooks/use-polls';
 import { useProgramme } from '@/hooks/use-sessions';
 import { toast } from '@/stores/toast';
@@ -29,7 +28,7 @@ const DAY_MS = 24 * 3_600_000;
 
 function PollFieldsForm({ event, poll }: { event: Event; poll?: Poll }): ReactNode {
   const save = useSavePoll(event.id, poll?.id);
-  const now = useNow();
+  const [now] = useState(Date.now);
   const sessions = useProgramme(event.id).data ?? [];
   const form = useForm(
     {

@@ -22,20 +22,20 @@ export function ResourceForm({ eventId, resource }: { eventId: string; resource?
     {
       title: resource?.title ?? '',
       kind: resource?.kind ?? 'file',
-      link: resource?.kind === 'link' ? resource.url : '',
+      url: resource?.kind === 'link' ? resource.url : '',
       file: resource?.kind === 'file' ? { url: resource.url, name: resource.fileName ?? resource.title } : null,
     },
     save.error,
   );
-  const { title, kind, link, file } = form.values;
-  const addressError = save.error?.fields.url;
+  const { title, kind, url, file } = form.values;
+  const address = form.field('url');
 
   return (
     <FormScreen
       title={resource ? 'Edit resource' : 'New resource'}
       form={form}
       action={save}
-      onSubmit={() => save.run({ title, kind, url: kind === 'link' ? link : (file?.url ?? '') })}
+      onSubmit={() => save.run({ title, kind, url: kind === 'link' ? url : (file?.url ?? '') })}
       onSaved={() => {
         toast(resource ? 'Resource saved' : 'Resource added');
         goBack();
@@ -52,9 +52,13 @@ export function ResourceForm({ eventId, resource }: { eventId: string; resource?
         }}
       />
       {kind === 'link' ? (
-        <TextField label="Web address" kind="link" {...form.field('link')} error={addressError} />
+        <TextField label="Web address" kind="link" {...address} />
       ) : (
-        <DocumentField {...form.field('file')} error={file ? undefined : addressError} />
+        <DocumentField
+          value={file}
+          error={address.error}
+          onChange={(uploaded) => form.set({ file: uploaded }, 'url')}
+        />
       )}
     </FormScreen>
   );

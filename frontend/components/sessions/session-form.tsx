@@ -93,8 +93,9 @@ export function SessionForm({ event, session, copy }: Props): ReactNode {
   const [lastStart, setLastStart] = useState(values.startsAt);
 
   function moveStart(startsAt: string): void {
-    form.set({ startsAt, endsAt: endAfter(startsAt, { startsAt: lastStart, endsAt: values.endsAt }) });
-    if (startsAt) setLastStart(startsAt);
+    const from = values.startsAt || lastStart;
+    form.set({ startsAt, endsAt: endAfter(startsAt, { startsAt: from, endsAt: values.endsAt }) });
+    setLastStart(from);
   }
 
   function saved(): void {

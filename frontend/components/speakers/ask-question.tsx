@@ -34,6 +34,11 @@ export function AskQuestion({ eventId, sessionId, returnTo, children }: Props): 
     toast('Question sent');
   }
 
+  function change(typed: string): void {
+    setText(typed);
+    if (ask.error?.fields.text) ask.reset();
+  }
+
   function register(): void {
     ask.reset();
     setOpen(false);
@@ -53,7 +58,7 @@ export function AskQuestion({ eventId, sessionId, returnTo, children }: Props): 
             hint={`${text.length} of ${MAX_LENGTH} characters. Everyone sees it, with your name.`}
             error={ask.error?.message}
             value={text}
-            onChange={setText}
+            onChange={change}
           />
           {ask.error?.code === 'NOT_REGISTERED' ? (
             <Button large label="Register" onPress={register} />

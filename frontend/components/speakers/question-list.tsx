@@ -24,6 +24,12 @@ function AnswerForm({ question, onClose }: { question: Question; onClose: () => 
   async function send(): Promise<void> {
     if (await save.run({ params: { id: question.id }, body: { answer } })) onClose();
   }
+
+  function change(typed: string): void {
+    setAnswer(typed);
+    if (save.error) save.reset();
+  }
+
   return (
     <>
       <TextField
@@ -32,7 +38,7 @@ function AnswerForm({ question, onClose }: { question: Question; onClose: () => 
         autoFocus
         error={save.error?.message}
         value={answer}
-        onChange={setAnswer}
+        onChange={change}
       />
       <Row wrap>
         <Button grow look="quiet" label="Cancel" onPress={async () => (await mayDiscard()) && onClose()} />

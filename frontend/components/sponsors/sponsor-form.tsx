@@ -61,10 +61,15 @@ export function SponsorForm({ eventId, page }: { eventId: string; page?: Sponsor
   function submit(): Promise<SponsorPage | undefined> {
     // Empty rows leave the form too, so that the server's messages stand beside the right ones.
     const lists = { links: filled(values.links), repEmails: filled(values.repEmails) };
-    const { tier, repEmails, ...own } = { ...values, ...lists };
+    const { changes } = form;
     form.set(lists);
     setView('edit');
-    return save.run(isOrganizer ? { ...own, tier, repEmails } : own);
+    if (!page) return save.run({ ...values, ...lists });
+    return save.run({
+      ...changes,
+      links: changes.links && lists.links,
+      repEmails: changes.repEmails && lists.repEmails,
+    });
   }
 
   function saved(): void {
