@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axeCore from 'axe-core';
 import { appScreens, screenIdsOfSample, VIEWERS } from '../../backend/testing/screens';
 import { expect, LAPTOP, signInAs, test } from '../support/fixtures';
 import { followLink } from '../support/follow-link';
@@ -9,11 +9,11 @@ const NARROWEST = { width: 320, height: 640 };
 const DEAD_END = /Something went wrong|Not found|Not available|could not be loaded/;
 const RAW_VALUE = /[0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d-\d\dT|\bundefined\b|\bNaN\b|\[object /;
 
+/** In the page, where it is loaded once. */
+declare const axe: typeof axeCore;
+
 async function seriousFaults(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const { violations } = await page.evaluate(() => axe.run({ resultTypes: ['violations'] }));
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '')}`);
@@ -48,6 +48,7 @@ for (const viewport of [NARROWEST, LAPTOP])
     for (const viewer of VIEWERS) {
       const page = await open(undefined, '/nowhere', { viewport });
       await expect(page.getByLabel('Or any e-mail address')).toBeVisible();
+      await page.evaluate(axeCore.source);
       if (viewer === 'attendee') await check(page, 'Sign-in');
       await signInAs(page, `${viewer}@example.org`);
       for (const { route, path } of SCREENS.filter((screen) => screen.viewer === viewer)) {
