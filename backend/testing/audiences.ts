@@ -128,6 +128,7 @@ const AUDIENCES: [roles: readonly Role[], routes: Route[]][] = [
     [
       'POST /checkins',
       'DELETE /registrations/:id/checkin',
+      'DELETE /events/:id/scans/:scanId',
       'POST /events/:id/walk-ins',
       'GET /events/:id/door',
       'GET /events/:id/door-list',

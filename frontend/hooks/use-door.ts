@@ -5,7 +5,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from '@/services/navigation';
 import { keyOf, refresh } from '@/services/query-client';
 import { type Door, syncDoorList, useSavedDoor } from '@/stores/door';
-import { checkInSeen, type ReviewResult, undoVerdict } from '@/stores/door-scans';
+import { checkInSeen, type ReviewResult } from '@/stores/door-review';
+import { undoVerdict } from '@/stores/door-scans';
 import { findGuests, searchGuests } from '@/utils/door-list';
 import type { DoorVerdict } from '@/utils/door-verdicts';
 import {

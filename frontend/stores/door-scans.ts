@@ -5,7 +5,7 @@ import { api } from '@/services/api';
 import { ApiError, OFFLINE_MESSAGE } from '@/services/api-error';
 import { newId } from '@/services/new-id';
 import { reachability } from '@/services/reachability';
-import { findGuests, type Sighting } from '@/utils/door-list';
+import { awaitsCheckIn, findGuests, type Sighting } from '@/utils/door-list';
 import {
   checkedInVerdict,
   clockOrDay,
@@ -15,12 +15,12 @@ import {
   repeatVerdict,
 } from '@/utils/door-verdicts';
 import { NOT_VALID, wrongKind } from '@/utils/verdict';
-import { changeSeen, doorOf, forgetSighting, noteCheckIn, restoreDoor, syncDoorList } from './door';
+import { changeSeen, doorOf, forgetSighting, markSightings, noteCheckIn, restoreDoor } from './door';
+import { withdrawSighting } from './door-review';
 
 /** How long a person waits for the server before the saved list answers. */
 const PATIENCE_MS = 3000;
 const SHORTEST_RETRY_MS = 300;
-const REVIEW_BATCH = 5;
 
 /** A scanned or typed code, or someone picked from a search. */
 export type Shown = { code: string } | { registrationId: string };
@@ -94,14 +94,18 @@ export async function admit(event: EventSummary, shown: Shown): Promise<DoorVerd
   const registrationId = 'registrationId' in shown ? shown.registrationId : listedId;
   const earlier = seen.find(
     (old) =>
-      !old.refused && ((digest && old.digest === digest) || (registrationId && old.registrationId === registrationId)),
+      awaitsCheckIn(old) &&
+      ((digest && old.digest === digest) || (registrationId && old.registrationId === registrationId)),
   );
   const sighting: Sighting = { scanId: earlier?.scanId ?? newId(), seenAt: Date.now(), registrationId, digest };
   if (list && !reachability.get()) return answerOffline(event, sighting, earlier);
 
   const whom = read ? { [read.kind === 'short' ? 'shortCode' : 'qrToken']: code } : { registrationId };
   const [outcome] = await Promise.allSettled([askServer({ eventId: event.id, scanId: sighting.scanId, ...whom })]);
-  if (outcome.status === 'rejected' && gotNoAnswer(outcome.reason)) return answerOffline(event, sighting, earlier);
+  if (outcome.status === 'rejected' && gotNoAnswer(outcome.reason)) {
+    if (earlier) await markSightings(event.id, [earlier], { unanswered: true });
+    return answerOffline(event, { ...sighting, unanswered: true }, earlier);
+  }
   const verdict =
     outcome.status === 'fulfilled' ? acceptCheckIn(event.id, outcome.value) : refusalVerdict(event, outcome.reason);
   if (earlier && verdict.kind !== 'refused') await forgetSighting(event.id, earlier.scanId);
@@ -109,46 +113,7 @@ export async function admit(event: EventSummary, shown: Shown): Promise<DoorVerd
 }
 
 export async function undoVerdict(eventId: string, undo: NonNullable<DoorVerdict['undo']>): Promise<void> {
-  if ('scanId' in undo) return forgetSighting(eventId, undo.scanId);
+  if ('scanId' in undo) return withdrawSighting(eventId, undo.scanId);
   await api('DELETE /registrations/:id/checkin', { params: { id: undo.registrationId } });
   noteCheckIn(eventId, undo.registrationId, null);
-}
-
-export type ReviewResult = Record<'checkedIn' | 'already' | 'refused', number>;
-
-async function sendSighting(eventId: string, sighting: Sighting): Promise<keyof ReviewResult> {
-  const { list } = doorOf(eventId);
-  const [guest, ...others] = findGuests(list, sighting);
-  const codeWasReplaced = !guest && findGuests(list, { registrationId: sighting.registrationId }).length > 0;
-  // Someone who has left the list is sent all the same, so that the log shows who was let in after cancelling.
-  const registrationId = guest?.id ?? sighting.registrationId;
-  if (!registrationId || codeWasReplaced || others.length > 0) return 'refused';
-  const seenMsAgo = Math.min(Math.max(0, Date.now() - sighting.seenAt), 30 * 24 * 3_600_000);
-  try {
-    acceptCheckIn(
-      eventId,
-      await api('POST /checkins', { body: { eventId, registrationId, scanId: sighting.scanId, seenMsAgo } }),
-    );
-    return 'checkedIn';
-  } catch (error) {
-    if (error instanceof ApiError && error.code === 'ALREADY_CHECKED_IN') return 'already';
-    if (error instanceof ApiError && error.code === 'NOT_VALID') return 'refused';
-    throw error;
-  }
-}
-
-/** Checks in those seen offline, against a fresh list. If the network goes again, the rest stay for the next try. */
-export async function checkInSeen(eventId: string): Promise<ReviewResult> {
-  await syncDoorList(eventId);
-  const waiting = doorOf(eventId).seen.filter(({ refused }) => !refused);
-  const totals: ReviewResult = { checkedIn: 0, already: 0, refused: 0 };
-  async function settle(sighting: Sighting): Promise<void> {
-    const result = await sendSighting(eventId, sighting);
-    totals[result]++;
-    if (result !== 'refused') return forgetSighting(eventId, sighting.scanId);
-    await changeSeen(eventId, (seen) => seen.map((each) => (each === sighting ? { ...each, refused: true } : each)));
-  }
-  for (let start = 0; start < waiting.length; start += REVIEW_BATCH)
-    await Promise.all(waiting.slice(start, start + REVIEW_BATCH).map(settle));
-  return totals;
 }

@@ -107,3 +107,8 @@ export async function countUnreviewedSightings(): Promise<number> {
 export function forgetSighting(eventId: string, scanId: string): Promise<void> {
   return changeSeen(eventId, (seen) => seen.filter((sighting) => sighting.scanId !== scanId));
 }
+
+export function markSightings(eventId: string, which: Sighting[], marks: Partial<Sighting>): Promise<void> {
+  const scanIds = new Set(which.map(({ scanId }) => scanId));
+  return changeSeen(eventId, (seen) => seen.map((each) => (scanIds.has(each.scanId) ? { ...each, ...marks } : each)));
+}

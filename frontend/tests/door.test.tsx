@@ -4,6 +4,8 @@ import { createAudioPlayer } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, Linking } from 'react-native';
+import * as client from '@/services/api';
+import { ApiError } from '@/services/api-error';
 import { reachability } from '@/services/reachability';
 import { savedKeys, writeSaved } from '@/services/saved-data';
 import { doorOf, syncDoorList } from '@/stores/door';
@@ -70,6 +72,29 @@ test('with the camera refused for good, the door offers Settings and checks in b
   fireEvent.changeText(screen.getByLabelText('Name, e-mail, company or code'), 'holm soren');
   fireEvent.press(screen.getByRole('button', { name: 'Check in Søren Holm' }));
   expect(await screen.findByText('Søren Holm · General')).toBeTruthy();
+});
+
+test('Undo of a scan that reached the server but lost its reply takes the check-in back at the review', async () => {
+  const { registrations, log } = await openDoor({ granted: true, canAskAgain: true }, 'Ana Díaz');
+  const { api } = client;
+  const lossy = jest.spyOn(client, 'api').mockImplementation(async (...call) => {
+    if (call[0] === 'POST /checkins') await api(...call);
+    reachability.set(false);
+    throw ApiError.offline();
+  });
+  await hold(registrations[0].qrToken);
+  await screen.findByText('On the list');
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await screen.findByText('Turned away');
+  expect(await log()).toMatchObject([{ outcome: 'checked_in' }]);
+
+  lossy.mockRestore();
+  act(() => reachability.set(true));
+  fireEvent.press(screen.getByRole('button', { name: 'Review' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Take back 1 scan' }));
+  await screen.findByText('Taken back');
+  expect(await log()).toMatchObject([{ outcome: 'undone' }, { outcome: 'checked_in' }]);
+  expect(doorOf(registrations[0].eventId).seen).toEqual([]);
 });
 
 test('a door list that outgrows the device is announced, still answers offline, and costs nothing that is kept', async () => {

@@ -21,7 +21,13 @@ export interface Sighting {
   digest?: string;
   /** The server has since turned it down. */
   refused?: boolean;
+  /** It was sent without an answer, so the server may have checked the person in. */
+  unanswered?: boolean;
+  /** The person was turned away, which the server has yet to hear. */
+  withdrawn?: boolean;
 }
+
+export const awaitsCheckIn = ({ refused, withdrawn }: Sighting): boolean => !refused && !withdrawn;
 
 const guestOf = ([id, name, type, checkedInAt]: ListedPerson): Guest => ({ id, name, type, checkedInAt });
 

@@ -92,6 +92,12 @@ export const doorEndpoints = {
     access: 'staff',
     output: done,
   },
+  'DELETE /events/:id/scans/:scanId': {
+    summary:
+      'For a scan that got no answer: takes back the check-in that it made, if any, unless the person was scanned since',
+    access: 'staff',
+    output: done,
+  },
   'POST /events/:id/walk-ins': {
     summary:
       'Registers a person and checks them in. Only an organizer may send overCapacity. Refusals: EVENT_FULL, REGISTRATION_CLOSED, ALREADY_CHECKED_IN',

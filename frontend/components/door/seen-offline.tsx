@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/text';
 import { useCheckInSeen } from '@/hooks/use-door';
 import { useOnline } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
-import { type Door, forgetSighting } from '@/stores/door';
-import type { ReviewResult } from '@/stores/door-scans';
+import type { Door } from '@/stores/door';
+import { type ReviewResult, withdrawSighting } from '@/stores/door-review';
 import { toast } from '@/stores/toast';
-import { findGuests, type Sighting } from '@/utils/door-list';
+import { awaitsCheckIn, findGuests, type Sighting } from '@/utils/door-list';
 import { clockOrDay } from '@/utils/door-verdicts';
 import { capitalised, counted, formatCount } from '@/utils/format';
 import { DoorRow } from './door-row';
@@ -33,7 +33,7 @@ export function SeenRows({ event, door, limit, removable }: Props & { limit: num
   const unnamed = door.list ? 'Not on the list' : 'Name not known offline';
   return (
     <Column gap="none">
-      {rows.map(({ scanId, seenAt, registrationId, digest, refused }) => {
+      {rows.map(({ scanId, seenAt, registrationId, digest, refused, withdrawn }) => {
         const [guest] = findGuests(door.list, registrationId ? { registrationId } : { digest });
         const title = guest?.name ?? unnamed;
         return (
@@ -43,11 +43,12 @@ export function SeenRows({ event, door, limit, removable }: Props & { limit: num
             facts={[guest && capitalised(guest.type), `Seen at ${clockOrDay(seenAt, event, now)}`]}
           >
             {refused && <Badge tone="alert" label="Not valid" />}
-            {removable && (
+            {withdrawn && <Badge tone="warning" label="Turned away" />}
+            {removable && !withdrawn && (
               <IconButton
                 icon="trash-outline"
                 label={`Remove: ${title}`}
-                onPress={() => forgetSighting(event.id, scanId)}
+                onPress={() => withdrawSighting(event.id, scanId)}
               />
             )}
           </DoorRow>
@@ -66,9 +67,10 @@ export function SeenBanner({ door, onReview }: { door: Door; onReview: () => voi
   const online = useOnline();
   if (door.seen.length === 0) return null;
   const waiting = door.seen.some(({ refused }) => !refused);
-  const advice = online
+  const due = door.seen.some(awaitsCheckIn)
     ? 'They are not checked in until you review them.'
-    : 'Kept on this device until you are back online.';
+    : 'They were turned away, but may count as checked in until you review them.';
+  const advice = online ? due : 'Kept on this device until you are back online.';
   return (
     <Banner
       icon="cloud-offline-outline"
@@ -85,12 +87,13 @@ export function SeenSheet({ event, door, onClose }: Props & { onClose: () => voi
   const send = useCheckInSeen(event.id);
   const [limit, setLimit] = useState(PAGE);
   const [result, setResult] = useState<ReviewResult>();
-  const waiting = door.seen.filter(({ refused }) => !refused).length;
+  const waiting = door.seen.filter(awaitsCheckIn).length;
+  const withdrawn = door.seen.filter((sighting) => sighting.withdrawn).length;
 
   async function checkInAll(): Promise<void> {
     const totals = await send.run();
     if (!totals || totals.refused > 0) return setResult(totals);
-    toast(summary(totals));
+    toast(waiting > 0 ? summary(totals) : 'Taken back');
     onClose();
   }
 
@@ -99,15 +102,21 @@ export function SeenSheet({ event, door, onClose }: Props & { onClose: () => voi
       {result && (
         <Banner title={summary(result)} message="A code that is not valid was cancelled, replaced or never issued." />
       )}
-      {waiting > 0 && (
+      {waiting + withdrawn > 0 && (
         <>
           <Text variant="secondary">
-            Remove anyone you turned away. The rest are checked in at the time you saw them.
+            {waiting > 0
+              ? 'Remove anyone you turned away. The rest are checked in at the time you saw them.'
+              : 'Their scans may have reached the server before the network went.'}
           </Text>
           <ErrorBanner error={send.error} />
           <Button
             large
-            label={`Check in ${counted(waiting, 'person', 'people')}`}
+            label={
+              waiting > 0
+                ? `Check in ${counted(waiting, 'person', 'people')}`
+                : `Take back ${counted(withdrawn, 'scan')}`
+            }
             busy={send.busy}
             onPress={checkInAll}
           />

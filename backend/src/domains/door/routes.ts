@@ -1,31 +1,19 @@
 import { eq } from 'drizzle-orm';
-import { type Domain, handle, type Request } from '../../core/domain';
-import { revertCheckIn } from '../registrations/public';
+import { type Domain, handle } from '../../core/domain';
 import { registrations } from '../registrations/tables';
 import { checkIn } from './check-in';
 import { doorList } from './door-list';
 import { printDoorList } from './print-door-list';
 import { announceScan } from './record-scan';
 import { arrivals, doorStatus, scanLog } from './reports';
-import { scans } from './tables';
+import { undoCheckIn, withdrawScan } from './undo';
 import { admitWalkIn } from './walk-in';
-
-async function undoCheckIn(request: Request<'DELETE /registrations/:id/checkin'>): Promise<Record<string, never>> {
-  const reverted = await revertCheckIn(request, request.params.id);
-  if (!reverted) return {};
-  const { id: registrationId, eventId, userId } = reverted;
-  await request.db
-    .insert(scans)
-    .values({ eventId, registrationId, scannerId: request.user.id, outcome: 'undone', at: request.now });
-  announceScan(request, eventId);
-  if (userId) request.markStale([userId], '/me/registrations');
-  return {};
-}
 
 export const doorDomain: Domain = {
   handlers: [
     handle('POST /checkins', checkIn, { inTransaction: false, urgent: true }),
-    handle('DELETE /registrations/:id/checkin', undoCheckIn),
+    handle('DELETE /registrations/:id/checkin', (request) => undoCheckIn(request, request.params.id, request.user.id)),
+    handle('DELETE /events/:id/scans/:scanId', withdrawScan),
     handle('POST /events/:id/walk-ins', admitWalkIn, { inTransaction: false }),
     handle('GET /events/:id/door', doorStatus),
     handle('GET /events/:id/door-list', doorList),

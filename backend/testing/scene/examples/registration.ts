@@ -89,6 +89,10 @@ export const registrationExamples = {
     as: scene.staff,
     ...about((await scene.newArrival()).registration),
   }),
+  'DELETE /events/:id/scans/:scanId': ({ staff, event }) => ({
+    as: staff,
+    params: { id: event.id, scanId: randomUUID() },
+  }),
   'POST /events/:id/walk-ins': ({ staff, event }) => ({
     as: staff,
     ...about(event),

@@ -146,3 +146,22 @@ test.runIf(hasPostgres)('retries that overtake their first try all say "Checked 
   expect(answers.map(({ status }) => status)).toEqual(Array(8).fill(201));
   expect(await logOf(event)).toHaveLength(1);
 });
+
+test('withdrawing a scan takes back its own check-in only, and not that of someone who came back', async () => {
+  const event = await server.createEvent();
+  const withdraw = (scanId: string) =>
+    server.organizer.ok('DELETE /events/:id/scans/:scanId', { params: { id: event.id, scanId } });
+  const countIn = async () => (await server.organizer.ok('GET /events/:id/door', { params: event })).checkedIn;
+  const { qrToken } = (await server.attendee(event)).registration;
+  const [turnedAway, letIn, repeat] = [randomUUID(), randomUUID(), randomUUID()];
+
+  await scan(event, { qrToken, scanId: turnedAway });
+  await withdraw(turnedAway);
+  expect(await countIn()).toBe(0);
+
+  await scan(event, { qrToken, scanId: letIn });
+  await withdraw(turnedAway);
+  await scan(event, { qrToken, scanId: repeat });
+  for (const scanId of [repeat, letIn, randomUUID()]) await withdraw(scanId);
+  expect(await countIn()).toBe(1);
+});
