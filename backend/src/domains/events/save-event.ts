@@ -12,6 +12,7 @@ import { reconsiderPassedOver } from '../bookings/public';
 import { removeUnusedMedia } from '../media/public';
 import { notify, registrantIds } from '../notifications/public';
 import { admitWaiting, tellImported, tellWaitingOfCancellation } from '../registrations/public';
+import { tellRepresentativesOfPublication } from '../sponsors/public';
 import { lockEvent, presentEvent } from './public';
 import { type EventRow, events } from './tables';
 
@@ -89,8 +90,11 @@ export async function changeEvent(request: Request<'PATCH /events/:id'>): Promis
   const concernsRegistrants = ON_CREDENTIAL.some((field) => !isDeepStrictEqual(before[field], after[field]));
   const registrants = concernsRegistrants ? await registrantIds(request, params.id) : [];
   if (news) await notify(request, registrants, { ...news, target: links.event(params.id) });
-  if (before.status === 'draft') await tellImported(request, after, registrants);
-  if (before.status === 'draft' && after.status === 'published') await tellStaffOfPublication(request, after);
+  if (before.status === 'draft' && after.status === 'published') {
+    await tellImported(request, after, registrants);
+    await tellStaffOfPublication(request, after);
+    await tellRepresentativesOfPublication(request, after);
+  }
   if (after.status === 'cancelled' && before.status !== 'cancelled') await tellWaitingOfCancellation(request, after);
   if (after.status !== before.status) await reconsiderPassedOver(request);
   const admitted = await admitWaiting(request, after);

@@ -5,6 +5,7 @@ import { notFound } from '../../core/refusal';
 import { type SponsorRow, sponsorReps, sponsors } from './tables';
 
 export { createSponsor } from './save-sponsor';
+export { tellRepresentativesOfPublication } from './representatives';
 export { presentPage } from './present-page';
 
 /** With `hold`, the sponsor cannot be removed until the transaction ends, so rows that refer to it can be added. */

@@ -6,8 +6,8 @@ import { invalid } from '../../core/refusal';
 import { ensurePeople } from '../accounts/public';
 import { users } from '../accounts/tables';
 import type { EventRow } from '../events/tables';
-import { notify } from '../notifications/public';
-import { type SponsorRow, sponsorReps } from './tables';
+import { type Notice, notify, notifyEach } from '../notifications/public';
+import { type SponsorRow, sponsorReps, sponsors } from './tables';
 
 /** The people that a request names as representatives, or undefined if it leaves them as they are. */
 export async function namedRepresentatives(
@@ -25,6 +25,12 @@ export async function namedRepresentatives(
   );
   return [...new Set([...ids, ...[...byEmail.values()].map((person) => person.id)])];
 }
+
+const welcome = (event: EventRow, sponsor: Pick<SponsorRow, 'id' | 'name'>): Notice => ({
+  title: `You represent ${sponsor.name}`,
+  body: `Edit its page and follow its leads at ${event.title}.`,
+  target: links.sponsorWorkspace(sponsor.id),
+});
 
 export async function setRepresentatives(
   context: Context,
@@ -49,10 +55,23 @@ export async function setRepresentatives(
   await notify(
     context,
     added.map((row) => row.userId),
-    {
-      title: `You represent ${sponsor.name}`,
-      body: `Edit its page and follow its leads at ${event.title}.`,
-      target: links.sponsorWorkspace(sponsor.id),
-    },
+    welcome(event, sponsor),
+  );
+}
+
+/** People named in a draft hear of it, and get their sponsor's workspace, when it is published. */
+export async function tellRepresentativesOfPublication(context: Context, event: EventRow): Promise<void> {
+  const reps = await context.db
+    .select({ id: sponsors.id, name: sponsors.name, userId: sponsorReps.userId })
+    .from(sponsorReps)
+    .innerJoin(sponsors, eq(sponsors.id, sponsorReps.sponsorId))
+    .where(eq(sponsors.eventId, event.id));
+  await notifyEach(
+    context,
+    reps.map((rep) => ({ ...welcome(event, rep), userIds: [rep.userId] })),
+  );
+  context.markStale(
+    reps.map((rep) => rep.userId),
+    '/me',
   );
 }

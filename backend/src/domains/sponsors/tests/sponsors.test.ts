@@ -87,3 +87,14 @@ test('placements follow the sponsors and the switch, and a package counts its pl
   await organizer.ok('DELETE /sponsors/:id', { params });
   expect(await shown()).toBe(false);
 });
+
+test('a representative named in a draft hears of it when it is published, and once', async () => {
+  const draft = await server.createEvent({ status: 'draft' });
+  const { rep, sponsor } = await addSponsor(server, draft);
+  const inbox = async () => (await rep.ok('GET /notifications')).items;
+  const publish = () => server.organizer.ok('PATCH /events/:id', { params: draft, body: { status: 'published' } });
+  expect(await inbox()).toEqual([]);
+  await publish();
+  await publish();
+  expect(await inbox()).toMatchObject([{ title: 'You represent Nordvek', target: `/sponsors/${sponsor.id}/leads` }]);
+});
