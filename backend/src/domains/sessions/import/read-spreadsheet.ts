@@ -70,6 +70,8 @@ type Cells = TableRow<Field>['cells'];
 
 /** An end before its start is on the next day only if that makes a believable session, not a slip of the pen. */
 const LONGEST_OVERNIGHT_MS = 12 * HOUR_MS;
+/** People leave out the pm of an afternoon's times, which would put their sessions in the night. */
+const LAST_UNCLEAR_HOUR = 6;
 
 function writtenTimes(cells: Cells): { start: WrittenTime; end: WrittenTime } {
   const [from, to] = (!cells.endsAt && splitRange(cells.startsAt)) || [cells.startsAt, cells.endsAt];
@@ -86,14 +88,20 @@ interface Calendar {
   order: DateOrder | undefined;
   /** A workbook gives midnight as its date alone. */
   dateIsMidnight: boolean;
+  /** Some time in the file shows that its hours run to 24. */
+  has24Hours: boolean;
 }
 
 function readTimes(
   cells: Cells,
-  { timezone, days, order, dateIsMidnight }: Calendar,
+  { timezone, days, order, dateIsMidnight, has24Hours }: Calendar,
 ): { startsAt: Date; endsAt: Date } {
   const { start, end } = writtenTimes(cells);
   function clockOf(time: WrittenTime, cell: string, name: string): string {
+    if (!has24Hours && time.bareHour && time.bareHour <= LAST_UNCLEAR_HOUR)
+      throw rowProblem(
+        `"${cell.slice(0, 40)}" could be at night or in the afternoon. Add am or pm, or write 1:30 pm as 13:30.`,
+      );
     if (time.clock) return time.clock;
     if (dateIsMidnight && /^\d{4}-\d\d-\d\d$/.test(cell)) return '00:00:00';
     throw rowProblem(cell ? `"${cell.slice(0, 40)}" is not a time. Write it as 09:30.` : `It has no ${name}.`);
@@ -157,9 +165,8 @@ export async function readSpreadsheet(
 ): Promise<ProgrammeFile> {
   const { rows, mapped, problems, layout } = await readTable(bytes, FIELDS, options);
   const days = eventDays(event);
-  const { order, unclear } = orderOf(
-    rows.flatMap(({ cells }) => Object.values(writtenTimes(cells)).map(({ date }) => date)),
-  );
+  const times = rows.flatMap(({ cells }) => Object.values(writtenTimes(cells)));
+  const { order, unclear } = orderOf(times.map(({ date }) => date));
   const dateQuestion = unclear ? bothReadings(unclear, days) : null;
   const file = { layout, dateQuestion, incomplete: problems.length > 0 };
 
@@ -173,7 +180,10 @@ export async function readSpreadsheet(
 
   const dateIsMidnight =
     bytes.toString('latin1', 0, 2) === 'PK' && rows.some(({ cells }) => splitTime(cells.startsAt).clock);
-  const calendar = { timezone: event.timezone, days, order: options.dateOrder ?? order, dateIsMidnight };
+  const has24Hours =
+    rows.some(({ cells }) => ownIds.has(cells.id)) ||
+    times.some(({ bareHour = 12 }) => bareHour === 0 || bareHour > 12);
+  const calendar = { timezone: event.timezone, days, order: options.dateOrder ?? order, dateIsMidnight, has24Hours };
   const ifMapped = <Value>(field: Field, value: Value): Value | undefined => (mapped.has(field) ? value : undefined);
   function labelsOf(field: 'room' | 'track'): (cells: Cells) => string {
     const spell = commonSpelling(rows.map(({ cells }) => oneLine(cells[field])));

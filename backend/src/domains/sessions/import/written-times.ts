@@ -46,17 +46,26 @@ const CLOCK = new RegExp(
   'i',
 );
 
+const HALF = String.raw`\s*[ap]\.?m\.?`;
+const RANGE = new RegExp(
+  String.raw`^(.*\d[:.h]\d\d(?:${HALF})?|(?:.*\s)?\d\d?(?:${HALF}|(?=.*\d${HALF}$)))\s*(?:[-–—]|to)\s*(\d\d?(?:[:.h]\d\d.*|${HALF}))$`,
+  'i',
+);
+
 export interface WrittenTime {
   /** The date as it was written; empty if the cell has none. */
   date: string;
   /** `09:30:00`, with its offset if it has one. The hour may be 24. */
   clock?: string;
+  /** The hour, if neither am, pm nor an offset says which half of the day it is in. */
+  bareHour?: number;
 }
 
 /** A spreadsheet keeps a time as days since its day zero, which shows when a cell loses its format. */
 function fromSerial(days: number): WrittenTime {
   const [date = '', clock = ''] = new Date(EXCEL_DAY_ZERO + Math.round(days * 1440) * 60_000).toISOString().split('T');
-  return { date: days < 1 ? '' : date, clock: Number.isInteger(days) ? undefined : clock.slice(0, 8) };
+  if (Number.isInteger(days)) return { date: days < 1 ? '' : date };
+  return { date: days < 1 ? '' : date, clock: clock.slice(0, 8), bareHour: Number(clock.slice(0, 2)) };
 }
 
 /** Parts a cell into its date and its time of day. Either may be missing. */
@@ -71,18 +80,20 @@ export function splitTime(written: string): WrittenTime {
   return {
     date: cell.slice(0, match.index).replace(/(,|\sat)?\s*$/, ''),
     clock: `${two(hours)}:${minute}:${second}${offset ? `${sign}${two(offsetHours)}:${offsetMinutes}` : ''}`,
+    bareHour: half || offset ? undefined : hours,
   };
 }
 
 /** The two ends of `09:00–10:30`. A time with a western offset looks the same, so an ISO instant is left whole. */
 export function splitRange(cell: string): [string, string] | undefined {
   if (cell.length > 60 || /\dT\d|:\d\d:\d\d-|^\d{4}-.*\d-(0\d|1[0-2]):[03]0$/.test(cell)) return undefined;
-  const [, from, to] = /^(.*\d[:.h]\d\d(?:\s*[ap]\.?m\.?)?)\s*(?:[-–—]|to)\s*(\d\d?[:.h]\d\d.*)$/i.exec(cell) ?? [];
-  if (!from || !to) return undefined;
-  // In 2:00–3:00 pm the one "pm" serves both, but in 11:00–1:00 pm it does not.
-  const hourOf = (text: string): number => Number(splitTime(text).clock?.slice(0, 2));
-  const sharesPm = /p\.?m\.?$/i.test(to) && !/m\.?$/i.test(from) && hourOf(from) + 12 <= hourOf(to);
-  return [sharesPm ? `${from} pm` : from, to];
+  const [, start, to] = RANGE.exec(cell) ?? [];
+  if (!start || !to) return undefined;
+  const [half] = /[ap]\.?m\.?$/i.exec(to) ?? [];
+  if (!half || /m\.?$/i.test(start)) return [start, to];
+  // In 2–3 pm the one "pm" serves both, but in 11–1 pm it does not.
+  const [shared, other] = [`${start} ${half}`, `${start} ${/^p/i.test(half) ? 'am' : 'pm'}`];
+  return [(splitTime(shared).clock ?? '') <= (splitTime(to).clock ?? '') ? shared : other, to];
 }
 
 /** Minutes, from `45`, `45 min`, `1:30`, `1h30`, `1.5 hours` or frab's `days:hours:minutes`. */

@@ -17,6 +17,8 @@ test('dates and times are read as people write them', async () => {
     ['Thursday, March 18th, 2027', '2 pm', '', '90'],
     ['18-Mar-27', '14:00–15:30', '', ''],
     ['18 de marzo de 2027', '2:00 - 3:30 pm', '', ''],
+    ['Thursday', '2-3:30pm', '', ''],
+    ['Thursday', '2pm to 3.30 p.m.', '', ''],
     ['Thursday', '14:00:00', '', '1:30'],
     ['２０２７年３月１８日', '１４：００', '15:30', ''],
     ['Day 1', '14:00', '', '1.5 hours'],
@@ -27,6 +29,20 @@ test('dates and times are read as people write them', async () => {
   const rows = written.map((cells, index) => [`Talk ${index}`, ...cells].join(';'));
   expect((await scene.import(['Title;Date;Start;End;Duration', ...rows].join('\n'))).problems).toEqual([]);
   expect(await spans(scene)).toEqual(written.map(() => '03-18T13:00 03-18T14:30'));
+});
+
+test('an afternoon written without pm is not put in the night', async () => {
+  const scene = await Scene.open(server);
+  const file = (...times: string[]) =>
+    ['Title;Date;Time', ...times.map((time) => `At ${time};2027-03-18;${time}`)].join('\n');
+  const { problems } = await scene.import(file('9:00-10:00', '11-1pm', '1:00-2:00', '12:00-1:00', '3:00-4:00 am'));
+  const unclear = expect.stringContaining('could be at night or in the afternoon');
+  expect(problems).toEqual([4, 5].map((row) => ({ row, message: unclear })));
+  expect(await spans(scene)).toEqual(['03-18T02:00 03-18T03:00', '03-18T08:00 03-18T09:00', '03-18T10:00 03-18T12:00']);
+
+  const night = await Scene.open(server);
+  expect((await night.import(file('1:00-2:00', '22:00-23:00'))).problems).toEqual([]);
+  expect(await spans(night)).toEqual(['03-18T00:00 03-18T01:00', '03-18T21:00 03-18T22:00']);
 });
 
 test('a room, a track and a yes stay one thing however they are typed', async () => {
