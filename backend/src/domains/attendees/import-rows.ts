@@ -67,6 +67,9 @@ const TYPE_WORDS: Record<RegistrationType, string[]> = {
 const NOT_COMING =
   /^(cancel|refund|anulad|declin|reject|withdr|expired|not (attending|going|coming)|wait|lista de espera|no$)/;
 
+/** A column named `Title` holds these as often as it holds job titles. */
+const HONORIFIC = /^((mr|mrs|ms|miss|mx|dr|dra|prof|sr|sra|srta|herr|frau|mme|mlle)(\. ?| |$))+$/;
+
 const TEXT = freeText(120);
 
 /** A person as a row describes them. What the row leaves blank is undefined. */
@@ -106,7 +109,7 @@ export function readPerson(cells: Cells, region: CountryCode | undefined): { per
   for (const [field, cell] of [
     ['name', fullName(cells)],
     ['company', cells.company],
-    ['title', cells.title],
+    ['title', HONORIFIC.test(keyword(cells.title)) ? '' : cells.title],
   ] as const) {
     const text = TEXT.safeParse(oneLine(cell));
     if (!text.success) return { problem: `${ATTENDEE_FIELDS[field].label}: ${text.error.issues[0]?.message}` };

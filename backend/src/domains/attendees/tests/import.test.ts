@@ -52,6 +52,12 @@ test.each([
   expect(await names()).toEqual([name]);
 });
 
+test('a form of address is not taken for a job title', async () => {
+  const { send, list } = await openEvent();
+  await send('Title,Name,E-mail\nProf. Dr.,Ana,a@@\nMS,Bea,b@@\nDriver,Cy,c@@');
+  expect((await list()).map(({ title }) => title)).toEqual([null, null, 'Driver']);
+});
+
 test('someone known by their address alone takes a name at the door or on signing in', async () => {
   const { params, own, send, names } = await openEvent();
   await send('E-mail,Name\nana.diaz@@,\nbo@@,\ncy.lee@@,Cyrus Lee');
