@@ -9,7 +9,5 @@ export function lockDirectory(directory: string): () => void {
   const descriptor = openSync(join(directory, 'lock'), 'a+');
   if (tryLock(descriptor)) return () => closeSync(descriptor);
   closeSync(descriptor);
-  throw new StartError(
-    `Another Event Companion process is using ${directory}. Stop it, or choose another data directory.`,
-  );
+  throw new StartError(`Another Event Companion process is using ${directory}. Stop it first.`);
 }
