@@ -8,6 +8,8 @@ import { checkBeforeMigrating, MIGRATIONS, type OpenOptions } from './migrations
 const MIGRATION_LOCK = 4_270_001;
 /** PostgreSQL compiles any query that looks costly, anew each time, which takes longer than running a door list. */
 export const CONNECTION_SET_UP = 'set jit = off';
+/** More would not be faster, and each turn of the event loop, which a scan waits for, could bring a reply on every one. */
+const CONNECTIONS = { ordinary: 8, urgent: 6 };
 const config = { casing: 'snake_case' } as const;
 
 async function migrateAlone(pool: pg.Pool, options: OpenOptions): Promise<void> {
@@ -42,7 +44,7 @@ function openPool(url: string, max: number): pg.Pool {
 }
 
 export async function openPostgres(url: string, options: OpenOptions = {}): Promise<Database & { pool: pg.Pool }> {
-  const [pool, urgentPool] = [openPool(url, 16), openPool(url, 6)];
+  const [pool, urgentPool] = [openPool(url, CONNECTIONS.ordinary), openPool(url, CONNECTIONS.urgent)];
   await migrateAlone(pool, options);
 
   // One handle per connection, so that prepared queries are built once inside transactions too.

@@ -46,7 +46,7 @@ export interface Mounted {
 /**
  * Pairs a route with its handler. Every method but GET runs in one transaction. Turn that off for a handler that is
  * a single statement, or that does slow work (pictures, PDFs, parsing) and opens `request.transaction` itself.
- * An urgent handler's statements, outside a transaction, never wait for a connection behind those of other requests.
+ * An urgent handler has right of way, and outside a transaction never waits for a connection behind other requests.
  */
 export function handle<R extends Route>(
   route: R,

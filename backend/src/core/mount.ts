@@ -8,6 +8,7 @@ import { Context } from './context';
 import type { Caller, Domain, EventRecords, Mounted, Upload } from './domain';
 import { readUpload } from './read-upload';
 import { forbidden, notFound, parseInput, signedOut } from './refusal';
+import { giveWay, withRightOfWay } from './right-of-way';
 import { sendResult } from './send-result';
 import type { Services } from './services';
 
@@ -90,7 +91,12 @@ function mountOne(
     return sendResult(request, reply, endpoint, await (mounted.inTransaction ? context.transaction(run) : run()));
   }
 
-  app.route({ method, url: API_PREFIX + path, handler });
+  app.route({
+    method,
+    url: API_PREFIX + path,
+    handler: (request, reply) =>
+      mounted.urgent ? withRightOfWay(() => handler(request, reply)) : giveWay().then(() => handler(request, reply)),
+  });
 }
 
 /** Serves every endpoint of the contract. One without a handler stops the server from starting. */

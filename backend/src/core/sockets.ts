@@ -1,9 +1,10 @@
 import { performance } from 'node:perf_hooks';
-import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Signals } from '@event-companion/contract';
 import type { Server } from 'socket.io';
 import { inBatches } from './columns';
 import type { Audience } from './context';
+import { nextTurn } from './turns';
 
 const COALESCE_MS = 400;
 const SHARE_EVERY_MS = 20;

@@ -1,7 +1,14 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
+import { giveWay } from './right-of-way';
 
 /** A check-in needs four turns of the event loop, and waits this long at each. */
 const TURN_MS = 2;
+
+/** Lets the server read new requests, and finish any scan among them. */
+export async function nextTurn(): Promise<void> {
+  await setImmediate();
+  await giveWay();
+}
 
 /** For long work: gives other requests a turn whenever the work has had the thread for a few milliseconds. */
 export async function forEachInTurns<Item>(items: Iterable<Item>, work: (item: Item) => unknown): Promise<void> {

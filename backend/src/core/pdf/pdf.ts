@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
+import { nextTurn } from '../turns';
 import QRCode from 'qrcode';
 import { pdfColors } from './colors';
 import { type Face, LATIN } from './fonts';
@@ -50,7 +50,7 @@ export class Pdf {
 
   /** Starts a page, after letting other requests run. */
   async addPage(): Promise<void> {
-    await setImmediate();
+    await nextTurn();
     this.doc.addPage();
   }
 

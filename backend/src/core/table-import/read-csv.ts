@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_IMPORT_ROWS } from '@event-companion/contract/shared/tables';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse';
+import { nextTurn } from '../turns';
 import { cleanCell, type Grid, type Reading, tooManyRows, TOP_ROWS, unreadable } from './grid';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -33,7 +33,10 @@ export function decodeText(bytes: Buffer): string {
 
 /** A little at a time, so that other requests are served between. */
 async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let at = 0; at < bytes.length; at += SLICE_BYTES) yield nextTurn(bytes.subarray(at, at + SLICE_BYTES));
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    await nextTurn();
+    yield bytes.subarray(at, at + SLICE_BYTES);
+  }
 }
 
 function split(utf8: Buffer, delimiter: string, to: number, forgiving: boolean): Promise<Grid> {

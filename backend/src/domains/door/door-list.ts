@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ListedPerson, RegistrationType } from '@event-companion/contract';
 import { codeDigest, EMPTY_STAMP, PARTS, STAMP_LENGTH } from '@event-companion/contract/shared/door-list';
 import { sql } from 'drizzle-orm';
 import type { Request, Result } from '../../core/domain';
+import { nextTurn } from '../../core/turns';
 import { users } from '../accounts/tables';
 import { credentialToken, isActive, registrationType } from '../registrations/public';
 import { registrations } from '../registrations/tables';
@@ -48,7 +48,7 @@ export async function doorList(
       people.push([id, name, type, checkedInAt, codeDigest(event.id, token), codeDigest(event.id, shortCode)]);
     }
     // Another door's scan must not wait behind a first download.
-    await setImmediate();
+    await nextTurn();
   }
   return { savedAt: now, stamps: stamps.join(''), people };
 }
