@@ -1,6 +1,6 @@
 import type { Event, SessionSummary } from '@event-companion/contract';
 import { searchWords } from '@event-companion/contract/shared/search';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { indexProgramme, matches, openingDay, type ProgrammeIndex, type Slot } from '@/utils/programme-index';
 import type { Loadable } from './use-api';
 import { useMyAgendas, useOwnAgenda } from './use-bookings';
@@ -57,13 +57,12 @@ export function useAgenda(event: Event): Agenda {
   const [openedAt] = useState(Date.now);
   const [chosen, setChosen] = useState<Partial<AgendaFilter>>({});
   const { mine = false, track, search = '' } = chosen;
-  const sought = useDeferredValue(search);
 
   const programme = indexProgramme(sessions.data ?? NONE, event);
   const day =
     chosen.day && programme.days.has(chosen.day) ? chosen.day : (openingDay(programme, event, openedAt) ?? '');
-  const searching = searchWords(sought).length > 0;
-  const found = select(programme.slots, track, sought, mine ? bySession : undefined);
+  const searching = searchWords(search).length > 0;
+  const found = select(programme.slots, track, search, mine ? bySession : undefined);
   const slots = searching ? found : found.filter((slot) => slot.day === day);
   const inScope = searching ? programme.slots : (programme.days.get(day) ?? []);
 
@@ -78,7 +77,7 @@ export function useAgenda(event: Event): Agenda {
     found,
     slots,
     mineCount: inScope.filter(({ session }) => bySession.has(session.id)).length,
-    selection: JSON.stringify([day, mine, track, sought]),
+    selection: JSON.stringify([day, mine, track, search]),
     openedAt,
   };
 }

@@ -2,7 +2,6 @@ import type { Event } from '@event-companion/contract';
 import { links } from '@event-companion/contract/shared/links';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SearchField } from '@/components/form/search-field';
 import { Screen } from '@/components/shell/screen';
 import { Button, IconButton } from '@/components/ui/button';
 import { type Option, Segmented } from '@/components/ui/choices';
@@ -14,6 +13,7 @@ import { colors, radius } from '@/styles/tokens';
 import { zoneNote } from '@/utils/format';
 import { goTo } from '@/utils/navigate';
 import { AgendaList } from './agenda-list';
+import { AgendaSearch } from './agenda-search';
 import { DAY_WIDTH, DayStrip } from './day-strip';
 import { FilterChips } from './filter-chips';
 import { Timetable } from './timetable';
@@ -45,12 +45,7 @@ export function AgendaScreen({ event }: { event: Event }): ReactNode {
   const note = zoneNote(event);
 
   const searchField = (
-    <SearchField
-      label="Title, speaker or room"
-      value={filter.search}
-      onChange={(search) => narrow({ search })}
-      autoFocus={!wide}
-    />
+    <AgendaSearch value={filter.search} onChange={(search) => narrow({ search })} autoFocus={!wide} />
   );
 
   function toggleSearch(): void {

@@ -21,7 +21,12 @@ export function CellBox({ box, label, title, facts, fill, edge, takesFocus, ...p
         <b style={{ color: title.color, WebkitLineClamp: title.lines }}>
           {props.struck ? <s>{title.text}</s> : title.text}
         </b>
-        <span style={{ color: facts.color, WebkitLineClamp: facts.lines }}>{facts.text}</span>
+        <span
+          className={facts.lines === 1 ? 'one-line' : undefined}
+          style={{ color: facts.color, WebkitLineClamp: facts.lines }}
+        >
+          {facts.text}
+        </span>
       </KeptInView>
     </button>
   );

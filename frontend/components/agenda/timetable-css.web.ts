@@ -27,5 +27,6 @@ export const TIMETABLE_CSS = `
     display: -webkit-box; -webkit-box-orient: vertical; flex: none; overflow: hidden; overflow-wrap: break-word;
     margin: 0 ${space.sm}px; unicode-bidi: plaintext;
   }
+  .timetable-cell .one-line { display: block; white-space: nowrap; text-overflow: ellipsis; }
   .timetable-cell b { margin-top: ${PADDING}px; font-size: 15px; font-weight: ${semibold.fontWeight}; }
 `;
