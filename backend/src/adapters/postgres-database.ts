@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { type Database, type Db, errorCode } from '../core/database';
+import { giveWay } from '../core/right-of-way';
 import { StartError } from '../core/start-error';
 import { checkBeforeMigrating, MIGRATIONS, type OpenOptions } from './migrations';
 
@@ -43,6 +44,13 @@ function openPool(url: string, max: number): pg.Pool {
   return pool;
 }
 
+/** Its replies wait while a scan is under way, which keeps the work that follows from them out of the scan's turns. */
+function ordinaryHandle(connection: pg.Pool | pg.PoolClient): Db {
+  const query = (text: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> =>
+    connection.query(text, values).finally(giveWay);
+  return drizzle({ query } as pg.Pool, config) as unknown as Db;
+}
+
 export async function openPostgres(url: string, options: OpenOptions = {}): Promise<Database & { pool: pg.Pool }> {
   const [pool, urgentPool] = [openPool(url, CONNECTIONS.ordinary), openPool(url, CONNECTIONS.urgent)];
   await migrateAlone(pool, options);
@@ -52,7 +60,7 @@ export async function openPostgres(url: string, options: OpenOptions = {}): Prom
 
   async function transaction<T>(work: (tx: Db) => Promise<T>): Promise<T> {
     const client = await pool.connect();
-    const handle = handles.get(client) ?? (drizzle(client, config) as unknown as Db);
+    const handle = handles.get(client) ?? ordinaryHandle(client);
     handles.set(client, handle);
     let broken = false;
     try {
@@ -71,7 +79,7 @@ export async function openPostgres(url: string, options: OpenOptions = {}): Prom
 
   return {
     pool,
-    db: drizzle(pool, config) as unknown as Db,
+    db: ordinaryHandle(pool),
     urgentDb: drizzle(urgentPool, config) as unknown as Db,
     transaction,
     close: async () => void (await Promise.all([pool.end(), urgentPool.end()])),
