@@ -42,7 +42,7 @@ const restrictImports = (files, regex, message, ignores = []) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', '.cache/', 'data/', '**/test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', '**/.cache/', 'data/', '**/test-results/']),
   {
     files: ['frontend/**'],
     extends: [expo],
