@@ -24,6 +24,19 @@ jest.mock('expo-haptics', () => ({
 const hold = (data: string, type = 'qr') =>
   act(async () => screen.getByTestId('camera').props.onBarcodeScanned({ type, data }));
 
+let stuckOffline: jest.SpyInstance | undefined;
+
+/** A reply that was already on its way must not put the app back online. */
+function goOffline() {
+  act(() => reachability.set(false));
+  stuckOffline = jest.spyOn(reachability, 'set').mockImplementation(() => undefined);
+}
+
+function goOnline() {
+  stuckOffline?.mockRestore();
+  act(() => reachability.set(true));
+}
+
 async function openDoor(permission: { granted: boolean; canAskAgain: boolean }, ...names: string[]) {
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission as never);
   const event = await createEvent();
@@ -54,13 +67,13 @@ test('a held credential gives one verdict with sound, vibration and speech; barc
   fireEvent.press(screen.getByRole('button', { name: 'Turn the torch on' }));
   expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
 
-  act(() => reachability.set(false));
+  goOffline();
   await hold(ben.qrToken);
   expect(await screen.findByText('On the list')).toBeTruthy();
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).toContain('door-seen');
   for (const secret of [ana.qrToken, ana.shortCode, ben.qrToken, ben.shortCode]) expect(stored).not.toContain(secret);
-  act(() => reachability.set(true));
+  goOnline();
   expect(await log()).toHaveLength(1);
 });
 
@@ -79,17 +92,17 @@ test('Undo of a scan that reached the server but lost its reply takes the check-
   const { api } = client;
   const lossy = jest.spyOn(client, 'api').mockImplementation(async (...call) => {
     if (call[0] === 'POST /checkins') await api(...call);
-    reachability.set(false);
     throw ApiError.offline();
   });
   await hold(registrations[0].qrToken);
   await screen.findByText('On the list');
+  goOffline();
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   await screen.findByText('Turned away');
   expect(await log()).toMatchObject([{ outcome: 'checked_in' }]);
 
   lossy.mockRestore();
-  act(() => reachability.set(true));
+  goOnline();
   fireEvent.press(screen.getByRole('button', { name: 'Review' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Take back 1 scan' }));
   await screen.findByText('Taken back');
@@ -107,22 +120,22 @@ test('a door list that outgrows the device is announced, still answers offline, 
   expect(screen.getByText('The door list does not fit on this device')).toBeTruthy();
   expect(screen.queryByText(/Works offline/)).toBeNull();
 
-  act(() => reachability.set(false));
+  goOffline();
   await hold(qrToken);
   await screen.findByText('On the list');
   expect(await savedKeys()).toEqual(expect.arrayContaining(['kept', `door-seen:${eventId}`]));
   expect(await savedKeys()).not.toContain(`door-list:${eventId}`);
-  act(() => reachability.set(true));
+  goOnline();
 });
 
 test('offline, the door says that walk-ins must wait, and lets nobody into a cancelled event', async () => {
   const { registrations } = await openDoor({ granted: true, canAskAgain: true }, 'Ana Díaz');
   const [{ event, qrToken }] = registrations;
-  act(() => reachability.set(false));
+  goOffline();
   fireEvent.press(screen.getByRole('button', { name: 'Add a walk-in' }));
   await screen.findByText('Walk-ins need the network');
   const verdict = await admit({ ...event, status: 'cancelled' }, { code: qrToken });
-  act(() => reachability.set(true));
+  goOnline();
   expect(verdict).toMatchObject({ kind: 'refused', title: 'Not valid for this event.' });
   expect(doorOf(event.id).seen).toEqual([]);
 });
